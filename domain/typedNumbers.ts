@@ -11,9 +11,10 @@ export type NumberRule = {
 export type NumberResult =
   {value: number; problem?: undefined} | {value?: undefined; problem: string};
 
-const plain = /^[-+]?(\d+[.,]?\d*|[.,]\d+)$/;
+const plain = /^-?(\d+[.,]?\d*|[.,]\d+)$/;
 const oneGroupOfThree = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const grouped = /^([1-9]\d{0,2}([., ])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
+const digitsAndSeparators = /^-?[\d., ]+$/;
 
 const asDecimal = (text: string): number => Number(text.replace(',', '.'));
 const digitsOf = (text: string): string => text.replace(/\D/g, '');
@@ -38,7 +39,8 @@ const readText = (typed: string, rule: NumberRule): NumberResult => {
   const text = typed
     .trim()
     .replace(/\s+/g, ' ')
-    .replace(/^[-−–] ?/, '-');
+    .replace(/^[-−–] ?/, '-')
+    .replace(/^\+ ?(?=[\d.,])/, '');
   if (text === '') {
     return {problem: 'Enter a value'};
   }
@@ -49,8 +51,11 @@ const readText = (typed: string, rule: NumberRule): NumberResult => {
     return {value: asDecimal(text)};
   }
   const [, whole, , fraction = '0'] = grouped.exec(text) ?? [];
-  return whole
-    ? {value: Number(`${digitsOf(whole)}.${fraction}`)}
+  if (whole) {
+    return {value: Number(`${digitsOf(whole)}.${fraction}`)};
+  }
+  return digitsAndSeparators.test(text)
+    ? {problem: 'Check the spaces, commas and points in this number'}
     : {problem: 'Enter a number, without letters or units'};
 };
 
