@@ -98,7 +98,9 @@ const countStep = (
   }
 
   endRun(gapBefore(today, run));
-  const turns = turnsWithin(turnDays, run, today);
+  // Once a run has all its days, a later turn is not within them.
+  const lastDay = run[step.days - 1] ?? today;
+  const turns = turnsWithin(turnDays, run, lastDay);
   return {step, metOn: null, days: run.length, turns, lastRunEnd};
 };
 
