@@ -1,0 +1,40 @@
+import {readFileSync} from 'node:fs';
+import {create, type Font} from 'fontkit';
+
+// pdfkit takes a font that fontkit has parsed, which its typings leave out.
+declare global {
+  namespace PDFKit.Mixins {
+    interface PDFFont {
+      font(parsed: Font, size: number): this;
+    }
+  }
+}
+
+const notoSans = (weight: string): Font => {
+  const file = require.resolve(
+    `@expo-google-fonts/noto-sans/${weight}/NotoSans_${weight}.ttf`,
+  );
+  const font = create(readFileSync(file));
+  if ('fonts' in font) {
+    throw new Error(`${file} is a collection, not one font`);
+  }
+  return font;
+};
+
+/** Parsing takes far longer than rendering a slip, so all documents share these. */
+export const fonts = {
+  regular: notoSans('400Regular'),
+  bold: notoSans('600SemiBold'),
+};
+
+const codePointLabel = (codePoint: number) =>
+  `[U+${codePoint.toString(16).toUpperCase().padStart(4, '0')}]`;
+
+/** Puts its code point in place of each character that the font lacks. */
+export const printableIn = (font: Font, text: string): string =>
+  text.replace(/[^\n -~]/gu, character => {
+    const codePoint = character.codePointAt(0) ?? 0;
+    return font.hasGlyphForCodePoint(codePoint)
+      ? character
+      : codePointLabel(codePoint);
+  });
