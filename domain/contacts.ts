@@ -1,7 +1,15 @@
 import * as z from 'zod';
-import {idField, linesField, maxLength, textField} from './fields';
+import {changeOf, idField, linesField, maxLength, textField} from './fields';
+import type {Permission} from './roles';
 
-export type ContactKind = 'supplier' | 'customer';
+export const contactKinds = ['supplier', 'customer'] as const;
+
+export type ContactKind = (typeof contactKinds)[number];
+
+export const permissionToAdd: Record<ContactKind, Permission> = {
+  supplier: 'addSupplier',
+  customer: 'addCustomer',
+};
 
 export type Contact = {
   id: string;
@@ -20,8 +28,10 @@ export const newContactSchema = z.object({
   contactText: detailField.default(''),
 });
 
-export const contactChangeSchema = z
-  .object({name: nameField, addressText: detailField, contactText: detailField})
-  .partial();
+export const contactChangeSchema = changeOf({
+  name: nameField,
+  addressText: detailField,
+  contactText: detailField,
+});
 
 export type ContactChange = z.output<typeof contactChangeSchema>;

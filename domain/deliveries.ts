@@ -24,6 +24,9 @@ export type IssuedDelivery = {
   documents: IssuedDocument[];
 };
 
+/** A slip may be made out ahead of the day on which the lorry comes. */
+export const maxDaysAhead = 14;
+
 export const newDeliverySchema = z.object({
   id: idField(),
   batchId: idField('Pick a batch'),

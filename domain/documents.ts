@@ -62,5 +62,9 @@ export const documentQuerySchema = pageQuerySchema.extend(
   documentFilterSchema.shape,
 );
 
+export const fileQuerySchema = z.object({
+  original: z.stringbool('Must be true or false').default(false),
+});
+
 export type DocumentFilter = z.output<typeof documentFilterSchema>;
 export type DocumentQuery = z.output<typeof documentQuerySchema>;

@@ -107,3 +107,10 @@ export const percentField = numberField({
   decimals: 2,
   unit: '%',
 });
+
+/** The body of a PATCH: any of the fields, and at least one. */
+export const changeOf = <Shape extends z.ZodRawShape>(shape: Shape) =>
+  z
+    .object(shape)
+    .partial()
+    .refine(change => Object.keys(change).length > 0);

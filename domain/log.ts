@@ -121,7 +121,27 @@ export const recentLogSize = 20;
 export const timeOf = (content: LogContent): Instant =>
   content.kind === 'reading' ? content.takenAt : content.at;
 
+/** The latest reading at each position that has one. */
+export const lastReadingsOf = (
+  setsNewestFirst: Pick<ReadingSet, 'takenAt' | 'readings'>[],
+): LastReading[] => {
+  const readings = setsNewestFirst.flatMap(set =>
+    set.readings.map(reading => ({...reading, takenAt: set.takenAt})),
+  );
+  return positions.flatMap(
+    position => readings.find(reading => reading.position === position) ?? [],
+  );
+};
+
 export const mayStrike = (
   user: {id: string; role: Role},
   entry: {userId: string},
 ): boolean => entry.userId === user.id || may(user.role, 'strikeAnyEntry');
+
+export const csvQuerySchema = z.object({
+  decimal: z
+    .enum(['point', 'comma'], 'Must be point or comma')
+    .default('point'),
+});
+
+export type DecimalMark = z.output<typeof csvQuerySchema>['decimal'];

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import {idField, maxLength, numberField, textField} from './fields';
+import {changeOf, idField, maxLength, numberField, textField} from './fields';
 import {wasteKeyField} from './wasteCatalogue';
 
 export type MaterialType = {
@@ -30,9 +30,10 @@ export const newMaterialTypeSchema = z.object({
   ...materialFields,
 });
 
-export const materialTypeChangeSchema = z
-  .object({...materialFields, archived: z.boolean('Must be true or false')})
-  .partial();
+export const materialTypeChangeSchema = changeOf({
+  ...materialFields,
+  archived: z.boolean('Must be true or false'),
+});
 
 export type NewMaterialType = z.output<typeof newMaterialTypeSchema>;
 export type MaterialTypeChange = z.output<typeof materialTypeChangeSchema>;

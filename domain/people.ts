@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import {idField, maxLength, orNull, textField} from './fields';
+import {changeOf, idField, maxLength, orNull, textField} from './fields';
 import {type Role, roles} from './roles';
 import type {Site} from './site';
 
@@ -65,9 +65,10 @@ export const invitationSchema = z.object({
   role: roleField,
 });
 
-export const userChangeSchema = z
-  .object({role: roleField, active: z.boolean('Must be true or false')})
-  .partial();
+export const userChangeSchema = changeOf({
+  role: roleField,
+  active: z.boolean('Must be true or false'),
+});
 
 export type Credentials = z.output<typeof signInSchema>;
 export type NewPassword = z.output<typeof newPasswordSchema>;

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import {idField, maxLength, textField} from './fields';
+import {changeOf, idField, maxLength, textField} from './fields';
 
 export type Place = {
   id: string;
@@ -12,9 +12,10 @@ const nameField = textField(maxLength.placeName, 'Enter the place’s name');
 
 export const newPlaceSchema = z.object({id: idField(), name: nameField});
 
-export const placeChangeSchema = z
-  .object({name: nameField, archived: z.boolean('Must be true or false')})
-  .partial();
+export const placeChangeSchema = changeOf({
+  name: nameField,
+  archived: z.boolean('Must be true or false'),
+});
 
 /** Places that the list leaves out follow it, in the order they had. */
 export const placeOrderSchema = z.object({

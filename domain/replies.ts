@@ -8,7 +8,7 @@ export type Page<Item> = {items: Item[]; next: string | null};
 
 export const pageQuerySchema = z.object({
   cursor: idField('Pass the last page’s “next” as the cursor').optional(),
-  limit: numberField({min: 1, max: maxPageSize, decimals: 0}).default(50),
+  limit: numberField({min: 1, max: maxPageSize, decimals: 0}).default(100),
 });
 
 export type PageQuery = z.output<typeof pageQuerySchema>;

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import {
+  changeOf,
   type Instant,
   linesField,
   maxLength,
@@ -42,7 +43,7 @@ export const newSiteSchema = z.object({
   overheatC: overheatC.default(defaultOverheatC),
 });
 
-export const siteChangeSchema = siteSettingsSchema.partial();
+export const siteChangeSchema = changeOf(siteSettingsSchema.shape);
 
 export type NewSite = z.output<typeof newSiteSchema>;
 export type SiteChange = z.output<typeof siteChangeSchema>;

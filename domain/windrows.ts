@@ -26,6 +26,7 @@ export const stageLabels: Record<Stage, string> = {
 
 export type CompositionLine = {
   id: string;
+  windrowId: string;
   rawLotId: string;
   /** As it was typed. */
   qty: number;

@@ -1,0 +1,32 @@
+import {drizzle, type NodePgDatabase} from 'drizzle-orm/node-postgres';
+import {type Client, Pool, type PoolClient} from 'pg';
+
+export type Db = NodePgDatabase;
+
+/** Queries go through `db`. Inside `transact`, that is the transaction's handle. */
+export type Database = {pool: Pool; db: Db};
+
+export const connectTimeoutMs = 5000;
+
+export const handleOn = (client: Pool | PoolClient | Client): Db =>
+  drizzle({client, casing: 'snake_case'});
+
+export const openDatabase = (
+  connectionString: string,
+  onConnectionLost: (error: Error) => void,
+): Database => {
+  const pool = new Pool({
+    connectionString,
+    application_name: 'turnwell',
+    keepAlive: true,
+    connectionTimeoutMillis: connectTimeoutMs,
+    lock_timeout: 5000,
+    statement_timeout: 15_000,
+    idle_in_transaction_session_timeout: 15_000,
+  });
+  // Without both listeners, a database restart would end the process. The
+  // pool only repeats what an idle client has already reported.
+  pool.on('connect', client => client.on('error', onConnectionLost));
+  pool.on('error', () => {});
+  return {pool, db: handleOn(pool)};
+};
