@@ -1,0 +1,5 @@
+import type {Store} from './context';
+
+export const checkDatabase = async ({db}: Store) => {
+  await db.execute('select 1');
+};
