@@ -1,0 +1,55 @@
+import {once} from 'node:events';
+import {createServer, type RequestListener} from 'node:http';
+import type {AddressInfo} from 'node:net';
+import {openDatabase} from './db/connection';
+import {migrateDatabase} from './db/migrate';
+import type {Resources} from './services/context';
+
+export type ServerOptions = Pick<Resources, 'mailer' | 'log' | 'now'> & {
+  databaseUrl: string;
+  host: string;
+  port: number;
+  createHandler: (resources: Resources) => RequestListener;
+};
+
+export type RunningServer = {
+  url: string;
+  resources: Resources;
+  /** Answers the requests under way, then lets go of the port and the database. */
+  stop: () => Promise<void>;
+};
+
+const stopDeadlineMs = 10_000;
+
+export const startServer = async ({
+  databaseUrl,
+  host,
+  port,
+  createHandler,
+  ...handedIn
+}: ServerOptions): Promise<RunningServer> => {
+  await migrateDatabase(databaseUrl);
+  const database = openDatabase(databaseUrl, error =>
+    handedIn.log.warn({error}, 'A database connection was lost'),
+  );
+  const resources = {...database, ...handedIn};
+
+  const server = createServer(createHandler(resources));
+  await once(server.listen(port, host), 'listening');
+
+  const stop = async () => {
+    // A busy keep-alive connection is only closed once it falls idle.
+    const sweep = setInterval(() => server.closeIdleConnections(), 50);
+    const deadline = setTimeout(
+      () => server.closeAllConnections(),
+      stopDeadlineMs,
+    );
+    await once(server.close(), 'close');
+    clearInterval(sweep);
+    clearTimeout(deadline);
+    await database.pool.end();
+  };
+
+  const address = server.address() as AddressInfo;
+  return {url: `http://${host}:${address.port}`, resources, stop};
+};
