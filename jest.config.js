@@ -1,4 +1,19 @@
-const untranspiledPackages = [
+/** Jest runs CommonJS, so packages that ship anything else go through Babel. */
+const allPackagesBut = names => [`node_modules/(?!${names.join('|')})`];
+
+const serverPackages = [
+  'p-limit',
+  'yocto-queue',
+  'pdfkit/node_modules',
+  '@noble',
+  'fontkit',
+  'brotli',
+  'dfa',
+  'linebreak',
+  'unicode-(properties|trie)',
+];
+
+const appPackages = [
   '@?react-native',
   '@react-navigation',
   '@rneui',
@@ -16,6 +31,7 @@ const forNode = {
       'babel-jest',
       {
         configFile: false,
+        plugins: ['transform-import-meta'],
         presets: [
           ['@babel/preset-env', {targets: {node: 'current'}}],
           '@babel/preset-typescript',
@@ -23,7 +39,7 @@ const forNode = {
       },
     ],
   },
-  transformIgnorePatterns: ['node_modules/(?!p-limit|yocto-queue)'],
+  transformIgnorePatterns: allPackagesBut(serverPackages),
 };
 
 module.exports = {
@@ -43,9 +59,7 @@ module.exports = {
       displayName: 'app',
       preset: '@react-native/jest-preset',
       testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
-      transformIgnorePatterns: [
-        `node_modules/(?!${untranspiledPackages.join('|')})`,
-      ],
+      transformIgnorePatterns: allPackagesBut(appPackages),
     },
   ],
 };
