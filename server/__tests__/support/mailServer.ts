@@ -1,0 +1,39 @@
+import {once} from 'node:events';
+import {simpleParser} from 'mailparser';
+import {SMTPServer} from 'smtp-server';
+import {createMailbox} from '../../../dev/mailbox';
+
+/** A real SMTP server on loopback, which puts what it accepts into a mailbox. */
+export const startMailServer = async options => {
+  const mailbox = createMailbox();
+  let isDown = false;
+
+  const smtp = new SMTPServer({
+    authOptional: true,
+    disabledCommands: ['STARTTLS'],
+    disableReverseLookup: true,
+    closeTimeout: 100,
+    onConnect: (_session, done) => done(isDown ? new Error('Down') : null),
+    onData: async (stream, {envelope}, done) => {
+      const {subject, text, html, from} = await simpleParser(stream);
+      for (const {address} of envelope.rcptTo) {
+        await mailbox.send({to: address, from: from.text, subject, text, html});
+      }
+      done();
+    },
+    ...options,
+  });
+  // A sender that is killed resets its connection.
+  smtp.on('error', () => {});
+  const listener = smtp.listen(0, '127.0.0.1');
+  await once(listener, 'listening');
+
+  return {
+    url: `smtp://127.0.0.1:${listener.address().port}`,
+    mailbox,
+    setDown: down => {
+      isDown = down;
+    },
+    stop: () => new Promise(resolve => smtp.close(resolve)),
+  };
+};
