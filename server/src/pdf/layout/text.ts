@@ -2,7 +2,8 @@ import {printableIn} from './fonts';
 import type {Part, Pdf, Point} from './part';
 import {styles, type TextStyle} from './theme';
 
-const shareLeftOfAnchor = {left: 0, center: 0.5, right: 1};
+/** The share of the spare width that lies left of the text. */
+const alignShares = {left: 0, center: 0.5, right: 1};
 
 /** One line of our own words, aligned on `x` and centred on `y`. Users' text goes through `text`. */
 export const drawLabel = (
@@ -12,7 +13,7 @@ export const drawLabel = (
   {font, size, colour, align = 'left'}: TextStyle,
 ): void => {
   pdf.font(font, size).fillColor(colour);
-  const left = x - pdf.widthOfString(label) * shareLeftOfAnchor[align];
+  const left = x - pdf.widthOfString(label) * alignShares[align];
   pdf.text(label, left, y, {lineBreak: false, baseline: 'middle'});
 };
 
@@ -21,14 +22,29 @@ export const text =
   (content: string, style: TextStyle = styles.body): Part =>
   (job, width) => {
     const {pdf} = job;
-    const {font, size, colour, align, strike} = style;
+    const {font, size, colour, align = 'left', strike} = style;
     const printed = printableIn(font, content);
     job.printsCodePoints ||= printed !== content;
+    const write = (x: number, y: number, options: PDFKit.Mixins.TextOptions) =>
+      pdf
+        .font(font, size)
+        .fillColor(colour)
+        .text(printed, x, y, {...options, strike});
+
+    // Most texts are one short line, and looking for line breaks is slow.
+    const spareWidth = width - pdf.font(font, size).widthOfString(printed);
+    if (spareWidth >= 0 && !printed.includes('\n')) {
+      const indent = spareWidth * alignShares[align];
+      return {
+        height: pdf.currentLineHeight(),
+        draw: (x, y) => write(x + indent, y, {lineBreak: false}),
+      };
+    }
+
     // Without a height, pdfkit would start pages of its own.
-    const options = {width, height: Infinity, align, strike};
+    const wrapped = {width, height: Infinity, align};
     return {
-      height: pdf.font(font, size).heightOfString(printed, options),
-      draw: (x, y) =>
-        pdf.font(font, size).fillColor(colour).text(printed, x, y, options),
+      height: pdf.heightOfString(printed, wrapped),
+      draw: (x, y) => write(x, y, wrapped),
     };
   };
