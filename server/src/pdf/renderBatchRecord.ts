@@ -1,4 +1,5 @@
 import {analysisTable} from './parts/product';
+import {onNewPage} from './parts/section';
 import {deliveryTable, intakeTable} from './record/movements';
 import {declaration, hygieneResults, overview} from './record/summary';
 import {windrowChapter} from './record/windrowChapter';
@@ -20,9 +21,9 @@ export const renderBatchRecord = async (
   return writePdf(identity, [
     ...overview(record),
     ...hygieneResults(batch),
-    ...declaration(batch, site.timeZone),
+    declaration(batch, site.timeZone),
     ...analysisTable(batch.analysis),
-    ...intakeTable(record.lots),
+    ...onNewPage(intakeTable(record.lots)),
     ...deliveryTable(record.deliveries),
     ...record.windrows.flatMap(source => windrowChapter(source, record)),
   ]);

@@ -1,4 +1,5 @@
 import type {SourceWindrow} from '../../../../domain/batches';
+import {maxDaysWithoutReading} from '../../../../domain/hygiene';
 import {type LogEntry, positions, timeOf} from '../../../../domain/log';
 import {dayAtSite} from '../../siteTime';
 import {stack} from '../layout/boxes';
@@ -11,7 +12,7 @@ import {drawLine, drawMarkers, hygieneStroke, pens, type Stroke} from './pens';
 import {type Sample, samplesOf, unbrokenStretches} from './series';
 
 const labelsWidth = 40;
-const plotHeight = 190;
+const plotHeight = 170;
 const rowHeight = 12;
 
 /** The rows of marks below the dates. */
@@ -19,6 +20,11 @@ const careRows = [
   {kind: 'turn', label: 'Turned'},
   {kind: 'water', label: 'Watered'},
 ];
+
+const caption = text(
+  `Entries that were struck out are not shown. A line breaks where more than ${maxDaysWithoutReading} days have no reading.`,
+  styles.label,
+);
 
 /** The plotting area at its place on a page. */
 type Plot = {
@@ -144,5 +150,6 @@ export const temperatureChart =
       drawCare(plot, entries);
     };
     const height = plotHeight + (careRows.length + 1.5) * rowHeight;
-    return stack([legend(step), () => ({height, draw})], 12)(job, width);
+    const graph: Part = () => ({height, draw});
+    return stack([legend(step), graph, caption], 10)(job, width);
   };

@@ -48,6 +48,6 @@ export const dataSheet = (sheet: DataSheet): FlowItem[] => [
   ]),
   keyFigure(['Compost batch', sheet.batchCode], gradeFacts(sheet)),
   ...analysisTable(sheet.analysis),
-  ...hygieneStatement(sheet),
+  hygieneStatement(sheet),
   ...inputTable(sheet.inputs),
 ];

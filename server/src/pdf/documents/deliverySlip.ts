@@ -5,9 +5,9 @@ import type {FlowItem} from '../layout/part';
 import {factRow, keyFigure} from '../parts/facts';
 import {gradeFacts} from '../parts/product';
 import {section} from '../parts/section';
-import {signatures} from '../parts/signatures';
 import type {DeliverySlip} from '../snapshots';
 import {particulars} from './particulars';
+import {signatures} from './signatures';
 
 export const deliverySlip = (slip: DeliverySlip): FlowItem[] => [
   particulars(slip, 'Customer', [
@@ -21,6 +21,6 @@ export const deliverySlip = (slip: DeliverySlip): FlowItem[] => [
       ['Batch', slip.batchCode],
     ],
   ),
-  ...section('Declared quality', [factRow(...gradeFacts(slip))]),
-  signatures('Signature for the customer', 'Signature for the site'),
+  section('Declared quality', [factRow(...gradeFacts(slip))]),
+  signatures('customer'),
 ];

@@ -4,12 +4,12 @@ import {wasteKeyLabel} from '../../../../domain/wasteCatalogue';
 import {framed, sideBySide, stack} from '../layout/boxes';
 import type {FlowItem} from '../layout/part';
 import {text} from '../layout/text';
-import {lines, styles} from '../layout/theme';
+import {lines, sectionGap, styles} from '../layout/theme';
 import {fact, keyFigure, labelled} from '../parts/facts';
 import {section} from '../parts/section';
-import {signatures} from '../parts/signatures';
 import type {IntakeSlip} from '../snapshots';
 import {particulars} from './particulars';
+import {signatures} from './signatures';
 
 const correction = ({replaces}: IntakeSlip): FlowItem[] => {
   if (!replaces) {
@@ -22,7 +22,7 @@ const correction = ({replaces}: IntakeSlip): FlowItem[] => {
     ],
     2,
   );
-  return [{part: framed(notice, lines.firm), spaceAbove: 18}];
+  return [{part: framed(notice, lines.firm), spaceAbove: sectionGap}];
 };
 
 const quantity = ({qty, unit, grossT, tareT}: IntakeSlip) => {
@@ -62,6 +62,6 @@ export const intakeSlip = (slip: IntakeSlip): FlowItem[] => [
   ]),
   ...correction(slip),
   quantity(slip),
-  ...material(slip),
-  signatures('Signature for the supplier', 'Signature for the site'),
+  material(slip),
+  signatures('supplier'),
 ];

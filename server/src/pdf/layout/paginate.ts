@@ -1,6 +1,7 @@
 import {setImmediate as giveWay} from 'node:timers/promises';
 import {sum} from './boxes';
 import type {Block, FlowItem, Job, Part} from './part';
+import {shrinkToFit} from './shrinkToFit';
 import {contentWidth, page} from './theme';
 
 export type PlacedBlock = {block: Block; y: number};
@@ -9,12 +10,15 @@ type PageHeads = {first: Part; later: Part};
 
 const flowBottom = page.footerTop - 12;
 
+/** A page holds a head and a part of this height, plus a table's head or the signatures. */
+const maxPartHeight = 285;
+
 /** Splits the flow wherever a page may end. */
 const unbreakableRuns = (flow: FlowItem[]): FlowItem[][] => {
   const runs: FlowItem[][] = [];
   for (const item of flow) {
     const run = runs.at(-1);
-    if (run?.at(-1)?.keepWithNext) {
+    if (run && item.keepWithPrevious) {
       run.push(item);
     } else {
       runs.push([item]);
@@ -32,7 +36,8 @@ export const paginate = async (
   const pages: PlacedBlock[][] = [];
   let y = 0;
 
-  const measure = (part: Part) => part(job, contentWidth);
+  const measure = (part: Part) =>
+    shrinkToFit(part, maxPartHeight)(job, contentWidth);
   const place = (block: Block, spaceAbove = 0) => {
     pages.at(-1)?.push({block, y: y + spaceAbove});
     y += spaceAbove + block.height;

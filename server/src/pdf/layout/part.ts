@@ -20,7 +20,7 @@ export type FlowItem = {
   part: Part;
   /** Left out at the top of a page. */
   spaceAbove?: number;
-  keepWithNext?: boolean;
+  keepWithPrevious?: boolean;
   startsPage?: boolean;
   /** Stands above the part if that comes first on a page, as a table's head does. */
   repeatedHead?: Part;

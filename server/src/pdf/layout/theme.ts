@@ -21,6 +21,8 @@ export const contentWidth = page.width - 2 * page.margin;
 export const gutter = 16;
 export const gridColumn = (contentWidth - 3 * gutter) / 4;
 
+export const sectionGap = 20;
+
 export type LineStyle = {thickness: number; colour: string};
 
 export const lines = {
@@ -41,7 +43,7 @@ export type TextStyle = {
 const {regular, bold} = fonts;
 
 export const styles = {
-  keyFigure: {font: bold, size: 34, colour: colours.ink},
+  keyFigure: {font: bold, size: 32, colour: colours.ink},
   title: {font: bold, size: 24, colour: colours.accent},
   subtitle: {font: bold, size: 16, colour: colours.ink},
   heading: {font: bold, size: 12, colour: colours.accent},
@@ -51,6 +53,7 @@ export const styles = {
   body: {font: regular, size: 10, colour: colours.ink},
   cell: {font: regular, size: 9, colour: colours.ink},
   strongCell: {font: bold, size: 9, colour: colours.ink},
+  alertCell: {font: bold, size: 9, colour: colours.alert},
   small: {font: regular, size: 8, colour: colours.ink},
   strongSmall: {font: bold, size: 8, colour: colours.ink},
   smallAlert: {font: regular, size: 8, colour: colours.alert},

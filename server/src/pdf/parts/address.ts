@@ -15,4 +15,7 @@ const compact = (addressText: string) => {
 };
 
 export const nameAndAddress = ({name, addressText}: Party): Part =>
-  stack([text(name, styles.lead), text(compact(addressText))], 1);
+  stack(
+    [text(name, styles.lead), addressText ? text(compact(addressText)) : null],
+    1,
+  );

@@ -1,7 +1,13 @@
 import {filled, padded, row, sideBySide, stack} from '../layout/boxes';
 import type {FlowItem, Part} from '../layout/part';
 import {text} from '../layout/text';
-import {colours, gridColumn, styles, type TextStyle} from '../layout/theme';
+import {
+  colours,
+  gridColumn,
+  sectionGap,
+  styles,
+  type TextStyle,
+} from '../layout/theme';
 
 export type Fact = [label: string, value: string];
 
@@ -29,9 +35,9 @@ export const keyFigure = (figure: Fact, lesser?: [Fact, Fact]): FlowItem => {
   ]);
   return {
     part: filled(
-      padded(figures, {top: 12, bottom: 4, sides: inset}),
+      padded(figures, {top: 12, bottom: 7, sides: inset}),
       colours.tint,
     ),
-    spaceAbove: 18,
+    spaceAbove: sectionGap,
   };
 };

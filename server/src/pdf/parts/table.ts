@@ -1,8 +1,8 @@
 import {padded, row, rule, stack} from '../layout/boxes';
 import type {FlowItem, Part} from '../layout/part';
 import {text} from '../layout/text';
-import {lines, styles, type TextStyle} from '../layout/theme';
-import {heading, opening, section} from './section';
+import {lines, sectionGap, styles, type TextStyle} from '../layout/theme';
+import {heading, section} from './section';
 
 type Listing<Item> = {
   title: string;
@@ -23,16 +23,17 @@ export const ruledRows = <Item>({
   rowOf,
 }: Listing<Item> & {head: Part; rowOf: (item: Item) => Part}): FlowItem[] => {
   if (items.length === 0) {
-    return section(title, [text(whenEmpty)]);
+    return [section(title, [text(whenEmpty)])];
   }
   const headUnder = (words: string) => stack([heading(words), ruled(head)], 2);
   const repeatedHead = headUnder(`${title}, continued`);
-  const rows = items.map((item): FlowItem => ({
+  const rows = items.map((item, index): FlowItem => ({
     // Made only when it is measured, so that a long table is made page by page.
     part: (job, width) => ruled(rowOf(item))(job, width),
+    keepWithPrevious: index === 0,
     repeatedHead,
   }));
-  return [opening(headUnder(title)), ...rows];
+  return [{part: headUnder(title), spaceAbove: sectionGap}, ...rows];
 };
 
 export type Column<Item> = {
@@ -42,7 +43,8 @@ export type Column<Item> = {
   width?: number;
   align?: TextStyle['align'];
   style?: TextStyle;
-  isStruck?: (item: Item) => boolean;
+  /** What sets one item's cell apart from the column's style. */
+  emphasis?: (item: Item) => Partial<TextStyle>;
 };
 
 export const table = <Item>({
@@ -58,8 +60,8 @@ export const table = <Item>({
     ...listing,
     head: across(({title, align}) => text(title, {...styles.label, align})),
     rowOf: item =>
-      across(({value, align, style = styles.cell, isStruck}) =>
-        text(value(item), {...style, align, strike: isStruck?.(item)}),
+      across(({value, align, style = styles.cell, emphasis}) =>
+        text(value(item), {...style, align, ...emphasis?.(item)}),
       ),
   });
 };

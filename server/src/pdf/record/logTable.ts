@@ -52,7 +52,7 @@ const positionHead = (position: Position) =>
   stack(
     [
       text(positionLabels[position], styles.strongSmall),
-      rule(lines.hair),
+      rule(lines.firm),
       byMeasure(measureHead),
     ],
     2,

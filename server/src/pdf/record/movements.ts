@@ -6,7 +6,7 @@ import {quantityLabel} from '../../../../domain/quantities';
 import {findWasteKey, wasteKeyLabel} from '../../../../domain/wasteCatalogue';
 import type {CompositionLine} from '../../../../domain/windrows';
 import type {FlowItem} from '../layout/part';
-import {colours, styles} from '../layout/theme';
+import {styles} from '../layout/theme';
 import {type Column, table} from '../parts/table';
 
 const slipColumn = {width: 66, style: styles.strongCell};
@@ -67,6 +67,8 @@ export const compositionTable = (
   });
 };
 
+const struckIfVoided = ({voided}: Delivery) => ({strike: voided});
+
 export const deliveryTable = (deliveries: Delivery[]): FlowItem[] =>
   table({
     title: 'Deliveries',
@@ -77,6 +79,7 @@ export const deliveryTable = (deliveries: Delivery[]): FlowItem[] =>
         ...slipColumn,
         title: documentTypeLabels.deliverySlip,
         value: ({slipNumber}) => slipNumber,
+        emphasis: struckIfVoided,
       },
       {...dayColumn, title: 'Delivered', value: ({at}) => dayLabel(at)},
       {title: 'Customer', value: ({customerName}) => customerName},
@@ -84,12 +87,12 @@ export const deliveryTable = (deliveries: Delivery[]): FlowItem[] =>
         title: '',
         value: ({voided}) => (voided ? 'VOID' : ''),
         width: 30,
-        style: {...styles.strongCell, colour: colours.alert},
+        style: styles.alertCell,
       },
       {
         ...quantityColumn,
         value: ({qtyT}) => quantityLabel(qtyT, 't'),
-        isStruck: ({voided}) => voided,
+        emphasis: struckIfVoided,
       },
     ],
   });

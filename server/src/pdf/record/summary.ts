@@ -64,16 +64,17 @@ export const hygieneResults = (batch: Batch): FlowItem[] =>
         value: ({hygiene}) =>
           `${verdictLabel(hygiene.met)}\n${progressLabel(hygiene)}`,
         width: 240,
+        emphasis: ({hygiene}) => (hygiene.met ? {} : styles.alertCell),
       },
     ],
   });
 
-export const declaration = (batch: Batch, timeZone: string): FlowItem[] => {
+export const declaration = (batch: Batch, timeZone: string): FlowItem => {
   const {declaredAt, declaredByName} = batch;
   const statement =
     declaredAt && declaredByName
       ? factRow(
-          ['Declared, and hygiene confirmed, by', declaredByName],
+          ['Declared and hygiene confirmed by', declaredByName],
           ['Declared on', timeLabel(timeZone, declaredAt)],
         )
       : text('Not declared yet. These values may still change.', styles.alert);

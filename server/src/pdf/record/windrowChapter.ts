@@ -14,7 +14,7 @@ import type {FlowItem} from '../layout/part';
 import {text} from '../layout/text';
 import {styles} from '../layout/theme';
 import {fact, factRow, labelled} from '../parts/facts';
-import {section} from '../parts/section';
+import {onNewPage, section} from '../parts/section';
 import type {BatchRecord} from '../snapshots';
 import {logTable} from './logTable';
 import {compositionTable} from './movements';
@@ -61,9 +61,9 @@ export const windrowChapter = (
   }
   return [
     chapterHead(source),
-    ...hygieneResult(source.hygiene),
-    ...section('Temperature', [temperatureChart(source, log, timeZone)]),
+    hygieneResult(source.hygiene),
+    section('Temperature', [temperatureChart(source, log, timeZone)]),
     ...compositionTable(windrow.lines, lots),
-    ...logTable(windrow.name, log, timeZone),
+    ...onNewPage(logTable(windrow.name, log, timeZone)),
   ];
 };
