@@ -46,6 +46,10 @@ module.exports = {
         'no-undef': 'off',
         '@typescript-eslint/no-explicit-any': 'error',
         '@typescript-eslint/no-non-null-assertion': 'error',
+        '@typescript-eslint/no-unused-vars': [
+          'error',
+          {argsIgnorePattern: '^_', ignoreRestSiblings: true},
+        ],
       },
     },
     {

@@ -9,7 +9,7 @@ import type {
 } from './probeSource';
 import {forgetProbe, recallProbe, rememberProbe} from './rememberedProbe';
 import {createSampler, type ProbeSample} from './sampler';
-import {createStore, type Store} from './store';
+import {createStore, type Store} from '../../utils/store';
 
 export type ProbeState =
   | {status: 'idle' | 'noProbe' | Obstacle}

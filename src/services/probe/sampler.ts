@@ -1,6 +1,6 @@
 import {createFramer, type Framer} from './framer';
 import {parseRecord, type ProbeValues} from './parseRecord';
-import {createStore} from './store';
+import {createStore} from '../../utils/store';
 
 /** Only `live` has values, so old ones cannot be kept by mistake. */
 export type ProbeSample =

@@ -1,0 +1,54 @@
+import {HeaderHeightContext} from '@react-navigation/elements';
+import {type PropsWithChildren, useContext} from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {sizes} from '../theme/sizes';
+
+/** For the content of whatever scrolls: a centred column of cards, clear of the phone's edges. */
+export const useColumnStyle = (
+  maxWidth: ViewStyle['maxWidth'] = sizes.contentWidth,
+) => {
+  const {left, right, bottom} = useSafeAreaInsets();
+  return {
+    flexGrow: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth,
+    gap: sizes.gap,
+    paddingTop: sizes.gap,
+    paddingLeft: sizes.gap + left,
+    paddingRight: sizes.gap + right,
+    paddingBottom: sizes.gap + bottom,
+  } satisfies ViewStyle;
+};
+
+/** Shrinks as the keyboard opens. Android draws edge to edge, so it needs this too. */
+export const AboveKeyboard = ({children}: PropsWithChildren) => (
+  <KeyboardAvoidingView
+    behavior="padding"
+    keyboardVerticalOffset={useContext(HeaderHeightContext)}
+    style={styles.screen}>
+    {children}
+  </KeyboardAvoidingView>
+);
+
+export const ScrollColumn = ({children}: PropsWithChildren) => (
+  <ScrollView
+    keyboardShouldPersistTaps="handled"
+    contentContainerStyle={useColumnStyle()}>
+    {children}
+  </ScrollView>
+);
+
+export const ScrollScreen = ({children}: PropsWithChildren) => (
+  <AboveKeyboard>
+    <ScrollColumn>{children}</ScrollColumn>
+  </AboveKeyboard>
+);
+
+const styles = StyleSheet.create({screen: {flex: 1}});

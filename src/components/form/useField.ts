@@ -1,0 +1,37 @@
+import {createContext, useContext, useEffect} from 'react';
+import {
+  type Control,
+  type FieldPath,
+  type FieldValues,
+  useController,
+} from 'react-hook-form';
+import type {GlyphName} from '../Glyph';
+
+export type FieldProps<Typed extends FieldValues, Clean> = {
+  control: Control<Typed, unknown, Clean>;
+  name: FieldPath<Typed>;
+  label: string;
+  icon?: GlyphName;
+  /** Stands under the field while it has no error. */
+  hint?: string;
+};
+
+/** The names of the fields on screen, so that a form knows where a refusal can be shown. */
+export const ShownFields = createContext(new Set<string>());
+
+export const useField = <Typed extends FieldValues, Clean>({
+  control,
+  name,
+}: Pick<FieldProps<Typed, Clean>, 'control' | 'name'>) => {
+  const shownFields = useContext(ShownFields);
+  const {field, fieldState} = useController({control, name});
+
+  useEffect(() => {
+    shownFields.add(name);
+    return () => {
+      shownFields.delete(name);
+    };
+  }, [shownFields, name]);
+
+  return {...field, error: fieldState.error?.message};
+};
