@@ -1,0 +1,39 @@
+import {authCalls} from './auth';
+import {batchCalls} from './batches';
+import {type ClientOptions, createClient} from './client';
+import {contactCalls} from './contacts';
+import {deliveryCalls} from './deliveries';
+import {documentCalls} from './documents';
+import {logCalls} from './log';
+import {lotCalls} from './lots';
+import {materialTypeCalls} from './materialTypes';
+import {placeCalls} from './places';
+import {siteCalls} from './site';
+import {userCalls} from './users';
+import {warningCalls} from './warnings';
+import {windrowCalls} from './windrows';
+
+export const createBackend = (options: ClientOptions) => {
+  const client = createClient(options);
+  return {
+    ping: () => client.get('/health'),
+    auth: authCalls(client),
+    site: siteCalls(client),
+    users: userCalls(client),
+    places: placeCalls(client),
+    contacts: {
+      supplier: contactCalls(client, 'supplier'),
+      customer: contactCalls(client, 'customer'),
+    },
+    materialTypes: materialTypeCalls(client),
+    lots: lotCalls(client),
+    windrows: windrowCalls(client),
+    log: logCalls(client),
+    warnings: warningCalls(client),
+    batches: batchCalls(client),
+    deliveries: deliveryCalls(client),
+    documents: documentCalls(client),
+  };
+};
+
+export type Backend = ReturnType<typeof createBackend>;
