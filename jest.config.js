@@ -58,6 +58,9 @@ module.exports = {
     {
       displayName: 'app',
       preset: '@react-native/jest-preset',
+      globalSetup: '<rootDir>/__tests__/setup/startSharedServer.js',
+      globalTeardown: '<rootDir>/__tests__/setup/stopSharedServer.js',
+      setupFiles: ['<rootDir>/__tests__/setup/nativeModules.js'],
       testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
       transformIgnorePatterns: allPackagesBut(appPackages),
     },
