@@ -6,6 +6,7 @@ import {documents} from '../../db/schema/documents';
 import {refusal} from '../../refusals';
 import type {SiteContext} from '../context';
 import {found, ownRow, selectPage} from '../siteRows';
+import {lockBatch} from './batches';
 
 const selectDeliveries = ({db}: SiteContext) =>
   db
@@ -84,14 +85,16 @@ export const returnDelivery = async (
   tx: SiteContext,
   id: string,
 ): Promise<boolean> => {
-  const [delivery] = await tx.db
+  const {batchId, qtyT} = await getDelivery(tx, id);
+  // The batch before the delivery, as when delivering, or the two could deadlock.
+  await lockBatch(tx, batchId);
+  const {rowCount} = await tx.db
     .update(deliveries)
     .set({voided: true})
-    .where(and(ownRow(tx, deliveries, id), not(deliveries.voided)))
-    .returning();
-  if (!delivery) {
+    .where(and(eq(deliveries.id, id), not(deliveries.voided)));
+  if (rowCount === 0) {
     return false;
   }
-  await changeBatchStock(tx, delivery.batchId, delivery.qtyT);
+  await changeBatchStock(tx, batchId, qtyT);
   return true;
 };

@@ -16,7 +16,7 @@ import type {DataSheet} from '../../pdf/snapshots';
 import {refusal} from '../../refusals';
 import {dayAtSite} from '../../siteTime';
 import type {SiteContext} from '../context';
-import {documentsOf} from '../documents/archive';
+import {documentsOf, getDocument} from '../documents/archive';
 import {
   beginIssue,
   catalogueEntryOf,
@@ -133,7 +133,11 @@ export const issueDelivery = (
   request: NewDelivery,
 ): Promise<Saved<IssuedDelivery>> => {
   const load = async () => {
-    const delivery = await getDelivery(context, request.id);
+    const {deliveryId, number} = await getDocument(context, request.id);
+    if (!deliveryId) {
+      throw refusal.alreadySaved(number);
+    }
+    const delivery = await getDelivery(context, deliveryId);
     return {
       delivery,
       batch: await getBatch(context, delivery.batchId),

@@ -16,6 +16,7 @@ import {transact} from '../../db/transact';
 import {refusal} from '../../refusals';
 import {type SiteContext, todayAtSite} from '../context';
 import {advanceCounter} from '../counters';
+import {lockSite} from '../site/sites';
 import {getBatch, lockBatch, sourceWindrowsOf} from './batches';
 
 const checkIsDraft = ({status, code}: BatchSummary) => {
@@ -42,6 +43,8 @@ export const addToDraft = async (
   id: string,
   addedT: number,
 ) => {
+  // One closing at a time, or two could each start the same draft.
+  await lockSite(tx);
   if ((await tx.db.$count(batches, eq(batches.id, id))) === 0) {
     await startDraft(tx, id);
   }

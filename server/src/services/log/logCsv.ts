@@ -33,7 +33,8 @@ const dialects: Record<DecimalMark, Options> = {
     cast: {
       number: value => ({
         value: String(value).replace('.', ','),
-        escape_formulas: false,
+        // In quotes, a number may be imported as text.
+        quoted_match: null,
       }),
     },
   },

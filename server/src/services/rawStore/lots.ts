@@ -90,15 +90,12 @@ export const usesOfLot = (
     .groupBy(windrows.id, batches.id)
     .orderBy(windrows.builtAt, windrows.name);
 
+const unvoidedLots = ({site}: SiteContext) =>
+  and(eq(lots.siteId, site.id), eq(lots.voided, false));
+
 const lastLoadOf = async (context: SiteContext, plate: string) => {
   const [lot] = await selectLots(context)
-    .where(
-      and(
-        eq(lots.siteId, context.site.id),
-        eq(lots.plateKey, plateKey(plate)),
-        eq(lots.voided, false),
-      ),
-    )
+    .where(and(unvoidedLots(context), eq(lots.plateKey, plateKey(plate))))
     .orderBy(desc(lots.arrival))
     .limit(1);
   return lot ?? null;
@@ -111,7 +108,7 @@ export const getIntakeHints = async (
   const recentLots = await context.db
     .select({wasteKey: lots.wasteKey})
     .from(lots)
-    .where(eq(lots.siteId, context.site.id))
+    .where(unvoidedLots(context))
     .orderBy(desc(lots.arrival))
     .limit(recentLotCount);
   const keys = new Set(recentLots.map(lot => lot.wasteKey));

@@ -13,6 +13,7 @@ import {transact} from '../../db/transact';
 import {refusal} from '../../refusals';
 import {type SiteContext, todayAtSite} from '../context';
 import {advanceCounter} from '../counters';
+import {getLot} from '../rawStore/lots';
 import {changeStock, lockLots} from '../rawStore/stock';
 import {type Saved, saveOnce} from '../saveOnce';
 import {lockEmptyPlace} from '../site/places';
@@ -36,7 +37,9 @@ const drawFromLots = async (tx: SiteContext, lines: NewWindrow['lines']) => {
       throw refusal.takesNothing(field);
     }
     if (!(await changeStock(tx, lot.id, -lotQty))) {
-      const left = quantityLabel(lot.remainingQty, lot.unit);
+      // Read again: an earlier line may have drawn on the same lot.
+      const {remainingQty} = await getLot(tx, lot.id);
+      const left = quantityLabel(remainingQty, lot.unit);
       throw refusal.notEnoughStock(left, 'the lot', field);
     }
     draws.push({line, lot, lotQty});

@@ -14,7 +14,7 @@ export type LatestSet = {
 
 /**
  * For each windrow and position, the latest set that measured it; newest first.
- * Each is one step back along the log's index, however long the log is.
+ * Each search walks back along the log's index and stops at its first match.
  */
 export const latestSetsOf = (
   {db}: SiteContext,
