@@ -3,7 +3,7 @@ import {add} from 'date-fns/add';
 import {formatDuration} from 'date-fns/formatDuration';
 import {and, eq, gt} from 'drizzle-orm';
 import type {Instant} from '../../../../domain/fields';
-import {accessCodes} from '../../db/schema/accounts';
+import {accessCodes, users} from '../../db/schema/accounts';
 import {refusal} from '../../refusals';
 import {sha256} from '../../sha256';
 import type {Store} from '../context';
@@ -39,7 +39,7 @@ export const storeAccessCode = async (
     .values({codeHash: hashOf(text), userId, expiresAt});
 };
 
-/** The id of the user whom a live code belongs to. */
+/** The id of the active user whom a live code belongs to. */
 export const holderOf = async (
   {db, now}: Store,
   code: string,
@@ -47,10 +47,12 @@ export const holderOf = async (
   const [live] = await db
     .select({userId: accessCodes.userId})
     .from(accessCodes)
+    .innerJoin(users, eq(users.id, accessCodes.userId))
     .where(
       and(
         eq(accessCodes.codeHash, hashOf(code)),
         gt(accessCodes.expiresAt, now().toISOString()),
+        users.active,
       ),
     );
   if (!live) {

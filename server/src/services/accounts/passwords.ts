@@ -18,6 +18,12 @@ import {revokeAccess, startSession, userColumns} from './sessions';
 /** A request from someone who is not signed in. */
 export type VisitorContext = Resources & {limits: AttemptLimits; ip: string};
 
+// Normalised, because one keyboard types "ü" as one character and another as two.
+const hashPassword = (password: string) => hash(password.normalize());
+
+const isHashOf = (passwordHash: string, password: string) =>
+  verify(passwordHash, password.normalize());
+
 const findActiveUser = async ({db}: Resources, email: string) => {
   const [user] = await db
     .select({id: users.id, passwordHash: users.passwordHash})
@@ -33,10 +39,10 @@ const checkPassword = async (
   const user = await findActiveUser(context, email);
   if (!user?.passwordHash) {
     // As slow as a real check, so that timing does not tell which addresses exist.
-    await hash(password);
+    await hashPassword(password);
     throw refusal.wrongCredentials();
   }
-  if (!(await verify(user.passwordHash, password))) {
+  if (!(await isHashOf(user.passwordHash, password))) {
     throw refusal.wrongCredentials();
   }
   return {id: user.id, passwordHash: user.passwordHash};
@@ -100,7 +106,7 @@ export const setPassword = async (
   await limits.codesByIp.spend(ip);
   const userId = await holderOf(context, code);
   await limits.codesByIp.refund(ip);
-  const passwordHash = await hash(password);
+  const passwordHash = await hashPassword(password);
 
   const signedIn = await transact(context, async tx => {
     const rows = await tx.db
