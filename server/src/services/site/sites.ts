@@ -10,7 +10,7 @@ import {found} from '../siteRows';
 
 // PostgreSQL reads a bare "CET" as a fixed offset, and Node as a zone with
 // summer time. They agree on these.
-const placeOrUtc = /\/|^(UTC|GMT)$/;
+const placeOrUtc = /^([A-Z]\w+\/.+|UTC|GMT)$/;
 
 /** The zone's proper spelling. Days are worked out here and in SQL, so both must know it. */
 const knownTimeZone = async ({db, now}: Store, typed: string) => {
