@@ -21,6 +21,7 @@ runProgram(async () => {
   log.info({url: server.url}, 'Listening');
 
   await stopping;
+  log.info('Stopping');
   await server.stop();
   log.info('Stopped');
 });

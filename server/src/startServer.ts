@@ -21,6 +21,10 @@ export type RunningServer = {
 
 const stopDeadlineMs = 10_000;
 
+// Longer than proxies keep an idle connection. Were the server to close it
+// first, a request on its way would get a 502.
+const keepAliveTimeout = 130_000;
+
 export const startServer = async ({
   databaseUrl,
   host,
@@ -34,7 +38,7 @@ export const startServer = async ({
   );
   const resources = {...database, ...handedIn};
 
-  const server = createServer(createHandler(resources));
+  const server = createServer({keepAliveTimeout}, createHandler(resources));
   await once(server.listen(port, host), 'listening');
 
   const stop = async () => {

@@ -1,18 +1,18 @@
-import {once} from 'node:events';
 import {createInterface} from 'node:readline';
 import {codeIn} from '../../../dev/mailbox';
 import {startMailServer} from './mailServer';
 import {entry, runToEnd, startProgram} from './programs';
 
-const urlOnceListening = ({child, ended}) =>
-  Promise.race([
-    once(createInterface(child.stdout), 'line').then(
-      ([line]) => JSON.parse(line).url,
-    ),
-    ended.then(({stderr}) => {
-      throw new Error(`The server did not start: ${stderr}`);
-    }),
-  ]);
+/** Waits for the next log entry with this message. */
+const nextLogEntry = ({child, ended}, message) =>
+  new Promise((resolve, reject) => {
+    createInterface(child.stdout).on('line', line => {
+      if (line.includes(`"msg":"${message}"`)) {
+        resolve(JSON.parse(line));
+      }
+    });
+    ended.then(({stderr}) => reject(new Error(`The server ended: ${stderr}`)));
+  });
 
 /**
  * The production entry as a child process, with a mail server of its own. The
@@ -44,8 +44,10 @@ export const startServerProcess = async (
     return codeIn(stdout);
   };
 
+  const {url} = await nextLogEntry(program, 'Listening');
   return {
-    url: await urlOnceListening(program),
+    url,
+    untilLogged: message => nextLogEntry(program, message),
     takeCode: mail.mailbox.takeCode,
     inviteAdmin,
     stop: () => endWith('SIGTERM'),

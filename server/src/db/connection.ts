@@ -23,6 +23,8 @@ export const openDatabase = (
     lock_timeout: 5000,
     statement_timeout: 15_000,
     idle_in_transaction_session_timeout: 15_000,
+    // PostgreSQL keeps the limits above. This one holds when the line goes dead.
+    query_timeout: 20_000,
   });
   // Without both listeners, a database restart would end the process. The
   // pool only repeats what an idle client has already reported.

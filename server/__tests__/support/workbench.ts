@@ -1,0 +1,32 @@
+import {createScratchDatabase} from '../../../dev/database';
+import {startDatabaseRelay} from './databaseRelay';
+import {startServerProcess} from './serverProcess';
+
+/** Makes databases, relays and server processes, and clears them away after the file's tests. */
+export const workbench = () => {
+  const cleanUps = [];
+
+  afterAll(async () => {
+    for (const cleanUp of cleanUps.reverse()) {
+      await cleanUp();
+    }
+  });
+
+  return {
+    aDatabase: async () => {
+      const database = await createScratchDatabase();
+      cleanUps.push(database.drop);
+      return database;
+    },
+    aRelayTo: async database => {
+      const relay = await startDatabaseRelay(database.url);
+      cleanUps.push(relay.stop);
+      return relay;
+    },
+    aServerOn: async (database, options) => {
+      const server = await startServerProcess(database.url, options);
+      cleanUps.push(server.stop);
+      return server;
+    },
+  };
+};
