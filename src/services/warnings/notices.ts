@@ -1,0 +1,34 @@
+import {positionLabels} from '../../../domain/log';
+import type {Warning} from '../../../domain/overheating';
+import {decimalLabel} from '../../../domain/quantities';
+import type {Notice} from '../../types/device';
+
+const maxNoticesAtOnce = 5;
+
+export const heatLabel = ({tempC}: Warning) => `${decimalLabel(tempC)} °C`;
+
+/** Middle, above 75 °C */
+export const breachLabel = ({position, thresholdC}: Warning) =>
+  `${positionLabels[position]}, above ${thresholdC} °C`;
+
+const noticeOf = (warning: Warning): Notice => ({
+  id: warning.readingId,
+  windrowId: warning.windrowId,
+  title: `${warning.placeName} is overheating: ${heatLabel(warning)}`,
+  body: `${warning.windrowName} · ${breachLabel(warning)}`,
+});
+
+const summaryOf = (warnings: Warning[]): Notice => {
+  const hottest = warnings.reduce((a, b) => (b.tempC > a.tempC ? b : a));
+  return {
+    ...noticeOf(hottest),
+    title: `${warnings.length} new overheating warnings`,
+    body: `The hottest is ${hottest.placeName}, at ${heatLabel(hottest)}`,
+  };
+};
+
+/** A notice for each warning or, if they are many, one that leads to the hottest windrow. */
+export const noticesFor = (warnings: Warning[]): Notice[] =>
+  warnings.length > maxNoticesAtOnce
+    ? [summaryOf(warnings)]
+    : warnings.map(noticeOf);
