@@ -12,7 +12,7 @@ import {ActionButton, OnlineButton} from '../ActionButton';
 import {Banner} from '../Banner';
 import {Columns} from '../Row';
 import {Section} from '../Section';
-import {ShownFields} from './useField';
+import {ShownFields, SubmitForm} from './useField';
 
 export type FormCardProps<
   Typed extends FieldValues,
@@ -73,7 +73,9 @@ export const FormCard = <Typed extends FieldValues, Clean, Result>({
 
   return (
     <Section title={title}>
-      <ShownFields value={shownFields}>{children}</ShownFields>
+      <SubmitForm value={isSubmitting ? undefined : submit}>
+        <ShownFields value={shownFields}>{children}</ShownFields>
+      </SubmitForm>
       {Object.keys(errors).length > 0 && (
         <Banner
           tone="error"

@@ -1,28 +1,31 @@
 import {Input} from '@rneui/themed';
-import type {ReactElement} from 'react';
+import {type ReactElement, useContext} from 'react';
 import type {FieldValues} from 'react-hook-form';
 import {Platform, type TextInputProps} from 'react-native';
 import {usePalette} from '../../theme/usePalette';
 import {Glyph} from '../Glyph';
 import {Detail} from '../Type';
 import {FieldFrame} from './FieldFrame';
-import {type FieldProps, useField} from './useField';
+import {type FieldProps, SubmitForm, useField} from './useField';
 
 type Props<Typed extends FieldValues, Clean> = FieldProps<Typed, Clean> & {
   input?: TextInputProps;
   /** Stands at the end of the line. */
   trailing?: ReactElement<object>;
+  submitsOnReturn?: boolean;
 };
 
 export const TextField = <Typed extends FieldValues, Clean>(
   props: Props<Typed, Clean>,
 ) => {
-  const {label, icon, hint, input, trailing} = props;
+  const {label, icon, hint, input, trailing, submitsOnReturn} = props;
+  const submit = useContext(SubmitForm);
   const {value, error, onChange, onBlur, ref} = useField(props);
   const {errorText, fieldLine} = usePalette();
   return (
     <FieldFrame label={label} hint={hint} error={error}>
       <Input
+        {...(submitsOnReturn && {returnKeyType: 'go', onSubmitEditing: submit})}
         {...input}
         ref={ref}
         aria-label={label}

@@ -19,6 +19,9 @@ export type FieldProps<Typed extends FieldValues, Clean> = {
 /** The names of the fields on screen, so that a form knows where a refusal can be shown. */
 export const ShownFields = createContext(new Set<string>());
 
+/** Does what the form's Save button does, for a keyboard's return key. */
+export const SubmitForm = createContext<(() => void) | undefined>(undefined);
+
 export const useField = <Typed extends FieldValues, Clean>({
   control,
   name,
