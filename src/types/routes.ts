@@ -52,7 +52,7 @@ export type Routes = {
   Places: undefined;
   PlaceForm: {place: Place} | undefined;
   Contacts: {kind: ContactKind};
-  ContactForm: {kind: ContactKind; contact?: Contact};
+  ContactForm: {kind: ContactKind; contact?: Contact; name?: string};
   MaterialTypes: undefined;
   MaterialTypeForm: {materialType: MaterialType} | undefined;
   Users: undefined;

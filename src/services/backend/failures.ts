@@ -4,8 +4,12 @@ import {type RefusalBody, refusalBodySchema} from '../../../domain/replies';
 
 /** Nothing came back, or what came was not from a Turnwell server. A save may still have worked. */
 export class NoAnswer extends Error {
-  constructor() {
+  /** The status of whatever answered instead, if anything did. */
+  readonly status?: number;
+
+  constructor(status?: number) {
     super('The server did not answer. Check the connection and try again');
+    this.status = status;
   }
 }
 
@@ -45,5 +49,5 @@ export const failureOf = (response?: AxiosResponse): Refused | NoAnswer => {
   const body = refusalBodySchema.safeParse(
     config.responseType === 'arraybuffer' ? jsonIn(data) : data,
   );
-  return body.success ? new Refused(status, body.data) : new NoAnswer();
+  return body.success ? new Refused(status, body.data) : new NoAnswer(status);
 };
