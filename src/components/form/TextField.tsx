@@ -8,7 +8,10 @@ import {Detail} from '../Type';
 import {FieldFrame} from './FieldFrame';
 import {type FieldProps, SubmitForm, useField} from './useField';
 
-type Props<Typed extends FieldValues, Clean> = FieldProps<Typed, Clean> & {
+export type TextFieldProps<Typed extends FieldValues, Clean> = FieldProps<
+  Typed,
+  Clean
+> & {
   input?: TextInputProps;
   /** Stands at the end of the line. */
   trailing?: ReactElement<object>;
@@ -16,7 +19,7 @@ type Props<Typed extends FieldValues, Clean> = FieldProps<Typed, Clean> & {
 };
 
 export const TextField = <Typed extends FieldValues, Clean>(
-  props: Props<Typed, Clean>,
+  props: TextFieldProps<Typed, Clean>,
 ) => {
   const {label, icon, hint, input, trailing, submitsOnReturn} = props;
   const submit = useContext(SubmitForm);
@@ -47,7 +50,7 @@ const signedKeyboard =
   Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 type NumberProps<Typed extends FieldValues, Clean> = Omit<
-  Props<Typed, Clean>,
+  TextFieldProps<Typed, Clean>,
   'trailing'
 > & {
   unit?: string;
