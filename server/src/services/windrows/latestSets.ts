@@ -33,7 +33,8 @@ export const latestSetsOf = (
       and(
         eq(logEntries.windrowId, windrows.id),
         isNull(logEntries.struckAt),
-        sql`${readings} @> jsonb_build_array(jsonb_build_object('position', wanted))`,
+        // Not `@>`: the planner takes that to match rarely, and sorts the whole log.
+        sql`jsonb_path_exists(${readings}, '$[*] ? (@.position == $wanted)', jsonb_build_object('wanted', wanted))`,
       ),
     )
     .orderBy(desc(logEntries.at), desc(logEntries.arrival))
