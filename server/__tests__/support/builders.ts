@@ -1,9 +1,12 @@
 import {randomUUID} from 'node:crypto';
 import {callerAt, ok} from './caller';
 import {
+  correctionRequest,
   declarationRequest,
   deliveryRequest,
   intakeRequest,
+  minutesAgo,
+  reading,
   readingSetRequest,
   siteTimeZone,
   turnRequest,
@@ -118,3 +121,21 @@ export const aDelivery = async (admin, fields) => {
     ),
   );
 };
+
+/** A set with one reading, in the middle. */
+export const aTemperature = (caller, windrow, tempC, takenAt = minutesAgo(0)) =>
+  aReadingSet(caller, windrow, {takenAt, readings: [reading({tempC})]});
+
+export const strike = (caller, entry, reason = 'Wrong windrow') =>
+  ok(
+    caller.post(`/windrows/${entry.windrowId}/log/${entry.id}/strike`, {
+      reason,
+    }),
+  );
+
+export const voidDocument = (admin, document, reason = 'Entered twice') =>
+  ok(admin.post(`/documents/${document.id}/void`, {reason}));
+
+/** Gives `{lot, document}`. The lot now holds 9 t. */
+export const aCorrection = (admin, lot, fields) =>
+  ok(admin.post(`/intakes/${lot.id}/correct`, correctionRequest(lot, fields)));

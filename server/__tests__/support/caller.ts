@@ -50,3 +50,12 @@ export const itemsAt = async (caller, path) => {
   }
   return items;
 };
+
+/** The statuses of requests sent at once, lowest first. */
+export const statusesOf = async pendingReplies =>
+  (await Promise.all(pendingReplies)).map(reply => reply.status).sort();
+
+export const idsOf = records => records.map(record => record.id);
+
+export const times = (count, make) =>
+  Array.from({length: count}, (_, index) => make(index));

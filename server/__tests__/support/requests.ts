@@ -84,3 +84,18 @@ export const deliveryRequest = fields => ({
   at: today(),
   ...fields,
 });
+
+export const correctionRequest = (lot, fields) =>
+  intakeRequest({
+    supplierId: lot.supplierId,
+    grossT: 13.4,
+    reason: 'Gross weight mistyped',
+    ...fields,
+  });
+
+/** A line of a windrow's composition. */
+export const lineFrom = (lot, qty, unit = 't') => ({
+  rawLotId: lot.id,
+  qty,
+  unit,
+});
