@@ -18,6 +18,7 @@ const ToastBanner = ({tone, text}: {tone: Tone; text?: string}) => {
 const config: ToastConfig = {
   success: ({text1}) => <ToastBanner tone="success" text={text1} />,
   error: ({text1}) => <ToastBanner tone="error" text={text1} />,
+  alarm: ({text1}) => <ToastBanner tone="alarm" text={text1} />,
 };
 
 /** Below the header, so that a toast covers neither Back nor the buttons at the foot. */

@@ -46,7 +46,7 @@ export const TextField = <Typed extends FieldValues, Clean>(
   );
 };
 
-const signedKeyboard =
+export const signedKeyboard =
   Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 type NumberProps<Typed extends FieldValues, Clean> = Omit<
