@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, type TextStyle, View} from 'react-native';
 import {
   type Measure,
   measureLabels,
@@ -26,8 +26,10 @@ const spokenRow = (reading: Reading) => {
 const headingOf = (measure: Measure) =>
   measure === 'tempC' ? 'Temp.' : measureLabels[measure].name;
 
+type Props = {readings: Reading[]; valueStyle?: TextStyle};
+
 /** A row for each position and a column for each measure. */
-export const ReadingsTable = ({readings}: {readings: Reading[]}) => (
+export const ReadingsTable = ({readings, valueStyle}: Props) => (
   <View style={styles.table}>
     <Row aria-hidden style={styles.row}>
       <View style={styles.position} />
@@ -51,7 +53,7 @@ export const ReadingsTable = ({readings}: {readings: Reading[]}) => (
             key={measure}
             bold={measure === 'tempC'}
             colour="text"
-            style={styles.cell}>
+            style={[styles.cell, valueStyle]}>
             {valueOr('–', reading, measure)}
           </Detail>
         ))}

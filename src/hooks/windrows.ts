@@ -1,4 +1,4 @@
-import {useQuery, useQueryClient} from '@tanstack/react-query';
+import {queryOptions, useQuery, useQueryClient} from '@tanstack/react-query';
 import {useCallback} from 'react';
 import type {Windrow} from '../../domain/windrows';
 import {useSite} from '../context/AccountContext';
@@ -9,6 +9,7 @@ import {
   type WindrowState,
   withEntries,
 } from '../utils/windrowState';
+import {useChange} from './useChange';
 
 const useWithPending = () => {
   const unsent = useUnsentEntries();
@@ -24,11 +25,9 @@ const useWithPending = () => {
   );
 };
 
-/** Every place in order, with its windrow. Pending entries count. */
-export const useOverview = () => {
+const useOverviewOptions = () => {
   const backend = useBackend();
   const client = useQueryClient();
-  const withPending = useWithPending();
 
   // Each windrow is cached whole under its own key, so that it opens without a signal.
   const cacheWhole = (windrow: Windrow): WindrowState => {
@@ -37,13 +36,22 @@ export const useOverview = () => {
     return state;
   };
 
-  return useQuery({
+  return queryOptions({
     queryKey: ['overview'],
     queryFn: async (): Promise<PlaceState[]> =>
       (await backend.windrows.overview()).map(({place, windrow}) => ({
         place,
         windrow: windrow && cacheWhole(windrow),
       })),
+    refetchOnMount: query => query.isStaleByTime(30_000),
+  });
+};
+
+/** Every place in order, with its windrow. Pending entries count. */
+export const useOverview = () => {
+  const withPending = useWithPending();
+  return useQuery({
+    ...useOverviewOptions(),
     select: useCallback(
       (places: PlaceState[]) =>
         places.map(({place, windrow}) => ({
@@ -52,9 +60,19 @@ export const useOverview = () => {
         })),
       [withPending],
     ),
-    refetchOnMount: query => query.isStaleByTime(30_000),
   });
 };
+
+const activeIdsOf = (places: PlaceState[]): string[] =>
+  places.flatMap(({windrow}) => windrow?.id ?? []).sort();
+
+/** Fetches the overview every minute, and gives the ids of its windrows. */
+export const useActiveWindrowIds = (): string[] =>
+  useQuery({
+    ...useOverviewOptions(),
+    select: activeIdsOf,
+    refetchInterval: 60_000,
+  }).data ?? [];
 
 /** Pending entries count. */
 export const useWindrow = (id: string) => {
@@ -66,3 +84,14 @@ export const useWindrow = (id: string) => {
     select: withPending,
   });
 };
+
+export const useSetStage = () =>
+  useChange(useBackend().windrows.setStage, ['overview', 'windrow']);
+
+export const useUndoBuild = () =>
+  useChange(useBackend().windrows.undoBuild, [
+    'overview',
+    'log',
+    'lots',
+    'lot',
+  ]);

@@ -8,6 +8,9 @@ import {
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 import {Glyph, type GlyphName} from '../components/Glyph';
+import {useRecentLogs} from '../hooks/log';
+import {useWarningNotices} from '../hooks/useWarningNotices';
+import {useActiveWindrowIds} from '../hooks/windrows';
 import {CompostStoreScreen} from '../screens/compostStore/CompostStoreScreen';
 import {MoreScreen} from '../screens/more/MoreScreen';
 import {RawStoreScreen} from '../screens/rawStore/RawStoreScreen';
@@ -42,6 +45,8 @@ const AboveTabBar = ({children}: PropsWithChildren) => (
 export const HomeTabs = () => {
   const {secondaryText} = usePalette();
   const {bottom} = useSafeAreaInsets();
+  useRecentLogs(useActiveWindrowIds());
+  useWarningNotices();
   return (
     <>
       <SiteStrip />

@@ -1,0 +1,27 @@
+import {daysBetween} from '../../../domain/days';
+import type {Day} from '../../../domain/fields';
+import type {LastReading} from '../../../domain/log';
+import {countLabel} from '../../../domain/quantities';
+import {dayOnPhone} from '../../utils/phoneTime';
+import type {WindrowState} from '../../utils/windrowState';
+
+/** Days from the build until today, or until it was closed. */
+export const ageLabel = (
+  {builtAt, closedAt}: WindrowState,
+  today: Day,
+): string =>
+  countLabel(Math.max(0, daysBetween(builtAt, closedAt ?? today)), 'day');
+
+export const isMeasuredOn = (
+  {lastMeasuredAt}: WindrowState,
+  day: Day,
+): boolean => lastMeasuredAt !== null && dayOnPhone(lastMeasuredAt) === day;
+
+/** The hottest position of the latest set. */
+export const latestPeak = ({
+  lastReadings,
+  lastMeasuredAt,
+}: WindrowState): LastReading | undefined =>
+  lastReadings
+    .filter(reading => reading.takenAt === lastMeasuredAt)
+    .sort((a, b) => b.tempC - a.tempC)[0];
