@@ -16,6 +16,7 @@ export const storedTopics = [
   'deliveries',
   'documents',
   'document',
+  'voidedIds',
 ] as const;
 
 /** The first part of every query key. A change names the topics it outdates. */
@@ -23,6 +24,7 @@ export type Topic =
   | (typeof storedTopics)[number]
   | 'recentLogs'
   | 'intakeHints'
+  | 'lotToCorrect'
   | 'documentSearch'
   | 'file';
 
