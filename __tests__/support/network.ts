@@ -21,8 +21,10 @@ export const startNetwork = async () => {
   const relay = createServer((request, response) => {
     const {method, url, headers} = request;
     requests.push(`${method} ${url}`);
-    const {drops, losesReply, answer} = takeFault(`${method} ${url}`);
-    if (drops) {
+    const {stalls, drops, losesReply, answer} = takeFault(`${method} ${url}`);
+    if (stalls) {
+      request.resume();
+    } else if (drops) {
       response.destroy();
     } else if (answer) {
       const isHtml = typeof answer.body === 'string';
@@ -55,6 +57,8 @@ export const startNetwork = async () => {
     requests,
     /** Matching requests never reach the server, until `mend`. */
     drop: (pattern = '') => faults.push({pattern, drops: true}),
+    /** Matching requests are left waiting for ever. */
+    stall: (pattern = '') => faults.push({pattern, stalls: true}),
     /** The next matching request is carried out, and its reply is lost. */
     loseReply: pattern =>
       faults.push({pattern, losesReply: true, isOnce: true}),
