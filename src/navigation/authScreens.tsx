@@ -1,3 +1,5 @@
+import {EnterCodeScreen} from '../screens/auth/EnterCodeScreen';
+import {PasswordResetScreen} from '../screens/auth/PasswordResetScreen';
 import {SignInScreen} from '../screens/auth/SignInScreen';
 import {Stack} from './stack';
 
@@ -7,6 +9,16 @@ export const authScreens = (
       name="SignIn"
       component={SignInScreen}
       options={{title: 'Sign in'}}
+    />
+    <Stack.Screen
+      name="PasswordReset"
+      component={PasswordResetScreen}
+      options={{title: 'Reset password'}}
+    />
+    <Stack.Screen
+      name="EnterCode"
+      component={EnterCodeScreen}
+      options={{title: 'Enter code'}}
     />
   </Stack.Group>
 );

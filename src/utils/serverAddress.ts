@@ -15,8 +15,10 @@ export const serverAddressField = (allowsPlainHttp: boolean) =>
     .transform(typed => {
       const [, scheme = 'https', host, port = '', path = ''] =
         addressParts.exec(typed) ?? [];
+      const origin = `${scheme}://${host}`.toLowerCase();
+      const usualPort = origin.startsWith('https') ? ':443' : ':80';
       return (
-        `${scheme}://${host}${port}`.toLowerCase() + path.replace(/\/+$/, '')
+        origin + (port === usualPort ? '' : port) + path.replace(/\/+$/, '')
       );
     })
     .refine(

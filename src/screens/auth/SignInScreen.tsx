@@ -1,71 +1,93 @@
+import {useState} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
 import {signInSchema} from '../../../domain/people';
 import logo from '../../assets/logo.png';
+import {ActionButton} from '../../components/ActionButton';
 import {Banner} from '../../components/Banner';
+import {EmailField} from '../../components/form/EmailField';
 import {FormCard} from '../../components/form/FormCard';
-import {TextField} from '../../components/form/TextField';
+import {Row} from '../../components/Row';
 import {ScrollScreen} from '../../components/ScrollScreen';
 import {Detail, Figure} from '../../components/Type';
-import {useDevice} from '../../context/DeviceContext';
 import {useSession} from '../../context/SessionContext';
-import {useSignIn} from '../../hooks/auth';
+import {useServerAddressShape, useSignIn} from '../../hooks/auth';
 import {useCheckedForm} from '../../hooks/useCheckedForm';
+import {NoAnswer} from '../../services/backend/failures';
 import {sizes} from '../../theme/sizes';
-import {serverAddressField} from '../../utils/serverAddress';
+import type {ScreenProps} from '../../types/routes';
+import {PasswordField} from './PasswordField';
+import {returnMovesTo} from './returnMovesTo';
+import {ServerAddressField} from './ServerAddressField';
 
-export const SignInScreen = () => {
-  const {allowsPlainHttp} = useDevice();
+const Brand = () => (
+  <View style={styles.brand}>
+    <Image source={logo} style={styles.logo} />
+    <Figure>Turnwell</Figure>
+    <Detail centred>Composting records, from intake to delivery</Detail>
+  </View>
+);
+
+export const SignInScreen = ({navigation}: ScreenProps<'SignIn'>) => {
   const {lastServerUrl, wasRevoked} = useSession();
-  const form = useCheckedForm(
-    signInSchema.extend({serverUrl: serverAddressField(allowsPlainHttp)}),
-    {serverUrl: lastServerUrl, email: '', password: ''},
-  );
+  const signIn = useSignIn();
+  const [wasUnanswered, setUnanswered] = useState(false);
+  const form = useCheckedForm(signInSchema.extend(useServerAddressShape()), {
+    serverUrl: lastServerUrl,
+    email: '',
+    password: '',
+  });
   const {control} = form;
+
+  const noteFailure = (error: unknown) => {
+    setUnanswered(error instanceof NoAnswer);
+    throw error;
+  };
+
+  const resetPassword = () => {
+    const {serverUrl, email} = form.getValues();
+    navigation.navigate('PasswordReset', {serverUrl, email});
+  };
+
+  const enterCode = () =>
+    navigation.navigate('EnterCode', {serverUrl: form.getValues('serverUrl')});
+
   return (
     <ScrollScreen>
-      <View style={styles.brand}>
-        <Image source={logo} style={styles.logo} />
-        <Figure>Turnwell</Figure>
-        <Detail centred>Composting records, from intake to delivery</Detail>
-      </View>
+      <Brand />
       {wasRevoked && (
         <Banner text="You were signed out. Sign in again; unsent entries are kept for you." />
       )}
-      <FormCard form={form} save={useSignIn()} saveLabel="Sign in" worksOffline>
-        <TextField
+      <FormCard
+        form={form}
+        save={values => signIn(values).catch(noteFailure)}
+        saveLabel={wasUnanswered ? 'Try again' : 'Sign in'}
+        worksOffline>
+        <ServerAddressField
           control={control}
           name="serverUrl"
-          label="Server address"
-          icon="dns"
-          input={{
-            keyboardType: 'url',
-            autoCapitalize: 'none',
-            autoCorrect: false,
-          }}
+          input={returnMovesTo(form, 'email')}
         />
-        <TextField
+        <EmailField
           control={control}
           name="email"
-          label="E-mail"
-          icon="mail"
-          input={{
-            keyboardType: 'email-address',
-            autoCapitalize: 'none',
-            autoComplete: 'email',
-          }}
+          input={{autoComplete: 'username', ...returnMovesTo(form, 'password')}}
         />
-        <TextField
+        <PasswordField
           control={control}
           name="password"
           label="Password"
-          icon="lock"
-          input={{
-            secureTextEntry: true,
-            autoCapitalize: 'none',
-            autoComplete: 'current-password',
-          }}
+          input={{autoComplete: 'current-password'}}
+          submitsOnReturn
         />
       </FormCard>
+      <Row wrap style={styles.otherWays}>
+        <ActionButton
+          type="clear"
+          title="Forgot password?"
+          onPress={resetPassword}
+        />
+        <ActionButton type="clear" title="I have a code" onPress={enterCode} />
+      </Row>
     </ScrollScreen>
   );
 };
@@ -73,4 +95,5 @@ export const SignInScreen = () => {
 const styles = StyleSheet.create({
   brand: {alignItems: 'center', gap: 4, padding: sizes.padding},
   logo: {width: 72, height: 72},
+  otherWays: {justifyContent: 'space-evenly'},
 });
