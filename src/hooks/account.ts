@@ -1,4 +1,6 @@
-import {useQuery} from '@tanstack/react-query';
+import {useQuery, useQueryClient} from '@tanstack/react-query';
+import type {Account} from '../../domain/people';
+import type {NewSite, Site, SiteChange} from '../../domain/site';
 import {useBackend} from '../context/ConnectionContext';
 import {useSession} from '../context/SessionContext';
 import {useChange} from './useChange';
@@ -10,8 +12,34 @@ export const useAccountQuery = () =>
     refetchInterval: 5 * 60_000,
   });
 
-export const useSetUpSite = () =>
-  useChange(useBackend().site.setUp, ['account']);
+/** The app goes by a saved site at once, even if the signal goes before the next fetch. */
+const useCacheSite = () => {
+  const client = useQueryClient();
+  return (site: Site) => {
+    client.setQueryData<Account>(
+      ['account'],
+      known => known && {...known, site},
+    );
+  };
+};
+
+export const useSetUpSite = () => {
+  const backend = useBackend();
+  const cacheSite = useCacheSite();
+  return useChange(
+    (site: NewSite) => backend.site.setUp(site).then(cacheSite),
+    ['account'],
+  );
+};
+
+export const useChangeSite = () => {
+  const backend = useBackend();
+  const cacheSite = useCacheSite();
+  return useChange(
+    (change: SiteChange) => backend.site.change(change).then(cacheSite),
+    ['account', 'overview', 'windrow', 'batch'],
+  );
+};
 
 export const useSignOut = () => {
   const backend = useBackend();

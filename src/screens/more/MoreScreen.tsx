@@ -7,9 +7,16 @@ import {Caption} from '../../components/Type';
 import {useAccount, useMay} from '../../context/AccountContext';
 import {useDevice} from '../../context/DeviceContext';
 import {useUnsentEntries} from '../../context/OutboxContext';
+import {useWarnings} from '../../hooks/warnings';
 import {MenuRow} from './MenuRow';
 import {SignOutButton} from './SignOutButton';
 import {UserSummary} from './UserSummary';
+
+const WarningCount = () => {
+  const {data: warnings = [], hasNextPage} = useWarnings();
+  const text = `${warnings.length}${hasNextPage ? '+' : ''} open`;
+  return warnings.length > 0 && <Tag tone="alarm" text={text} />;
+};
 
 const OutboxCount = () => {
   const unsent = useUnsentEntries();
@@ -39,7 +46,9 @@ const RecordsCard = () => {
         <MenuRow
           icon="local-fire-department"
           title="Warnings"
-          onPress={() => navigate('Warnings')}></MenuRow>
+          onPress={() => navigate('Warnings')}>
+          <WarningCount />
+        </MenuRow>
         <MenuRow
           icon="cloud-upload"
           title="Outbox"
