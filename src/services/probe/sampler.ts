@@ -9,6 +9,9 @@ export type ProbeSample =
   | {kind: 'incomplete'}
   | {kind: 'stale'};
 
+export const liveValuesOf = (sample: ProbeSample): ProbeValues | undefined =>
+  sample.kind === 'live' ? sample.values : undefined;
+
 export const staleAfterMs = 10_000;
 
 const waiting: ProbeSample = {kind: 'waiting'};

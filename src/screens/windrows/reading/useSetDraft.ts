@@ -1,0 +1,98 @@
+import {useState} from 'react';
+import {Keyboard, Vibration} from 'react-native';
+import {
+  type Measure,
+  type Position,
+  type Reading,
+  readingSchema,
+} from '../../../../domain/log';
+import {overheatedReading} from '../../../../domain/overheating';
+import {useSite} from '../../../context/AccountContext';
+import {useProbeLink} from '../../../context/ProbeContext';
+import {liveValuesOf} from '../../../services/probe/sampler';
+import {
+  checkSet,
+  chosenAt,
+  cleared,
+  emptyDraft,
+  keptReadings,
+  movedTo,
+  nextOpenPosition,
+  refusedAt,
+  type SetDraft,
+  valuesAt,
+  withKept,
+  withTyped,
+} from './setDraft';
+
+const oneBuzz = 120;
+const alarmBuzzes = [0, 400, 150, 400, 150, 400];
+
+type Options = {
+  startsChosen: boolean;
+  saveSet: (readings: Reading[]) => Promise<void>;
+};
+
+/** A set being taken, and what the operator can do to it. */
+export const useSetDraft = ({startsChosen, saveSet}: Options) => {
+  const link = useProbeLink();
+  const {overheatC} = useSite();
+  const [draft, setDraft] = useState(emptyDraft(startsChosen));
+
+  const liveValues = () => liveValuesOf(link.sample.getSnapshot());
+
+  const listenAfresh = (next: SetDraft) => {
+    link.discardSample();
+    Keyboard.dismiss();
+    setDraft(next);
+  };
+
+  const hold = (readings: Reading[]): SetDraft => {
+    const held = readings.reduce(withKept, draft);
+    setDraft(held);
+    Keyboard.dismiss();
+    Vibration.vibrate(
+      overheatedReading(readings, overheatC) ? alarmBuzzes : oneBuzz,
+    );
+    return held;
+  };
+
+  const keep = async () => {
+    const values = valuesAt(draft, draft.position, liveValues());
+    const reading = readingSchema.safeParse(values).data;
+    if (!reading) {
+      setDraft(refusedAt(draft, draft.position));
+      return;
+    }
+    const held = hold([reading]);
+    const next = nextOpenPosition(held);
+    if (next) {
+      listenAfresh(movedTo(held, next));
+    } else {
+      await saveSet(keptReadings(held));
+    }
+  };
+
+  const save = async () => {
+    const {readings, faultyPosition} = checkSet(draft, liveValues());
+    if (faultyPosition && faultyPosition !== draft.position) {
+      listenAfresh(refusedAt(draft, faultyPosition));
+    } else if (faultyPosition || readings.length === 0) {
+      setDraft(refusedAt(draft, draft.position));
+    } else {
+      hold(readings);
+      await saveSet(readings);
+    }
+  };
+
+  return {
+    draft,
+    keep,
+    save,
+    choose: (position: Position) => listenAfresh(chosenAt(draft, position)),
+    type: (measure: Measure, text: string) =>
+      setDraft(current => withTyped(current, {[measure]: text})),
+    clear: () => listenAfresh(cleared(draft)),
+    measureAgain: () => listenAfresh(chosenAt(cleared(draft), draft.position)),
+  };
+};
