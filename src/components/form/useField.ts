@@ -14,6 +14,8 @@ export type FieldProps<Typed extends FieldValues, Clean> = {
   icon?: GlyphName;
   /** Stands under the field while it has no error. */
   hint?: string;
+  /** Another field, whose error a change to this one may mend. */
+  rechecks?: FieldPath<Typed>;
 };
 
 /** The names of the fields on screen, so that a form knows where a refusal can be shown. */
@@ -25,9 +27,14 @@ export const SubmitForm = createContext<(() => void) | undefined>(undefined);
 export const useField = <Typed extends FieldValues, Clean>({
   control,
   name,
-}: Pick<FieldProps<Typed, Clean>, 'control' | 'name'>) => {
+  rechecks,
+}: Pick<FieldProps<Typed, Clean>, 'control' | 'name' | 'rechecks'>) => {
   const shownFields = useContext(ShownFields);
-  const {field, fieldState} = useController({control, name});
+  const {field, fieldState} = useController({
+    control,
+    name,
+    rules: {deps: rechecks},
+  });
 
   useEffect(() => {
     shownFields.add(name);
