@@ -9,7 +9,12 @@ const allItems = <Item>({pages}: InfiniteData<Page<Item>>): Item[] =>
 export const usePages = <Item>(
   queryKey: TopicKey,
   fetchPage: (cursor: string | null) => Promise<Page<Item>>,
-  options?: {enabled?: boolean; refetchInterval?: number},
+  options?: {
+    enabled?: boolean;
+    refetchInterval?: number;
+    staleTime?: number;
+    gcTime?: number;
+  },
 ) =>
   useInfiniteQuery({
     ...options,

@@ -5,6 +5,7 @@ import {UnsentBadge} from '../components/UnsentBadge';
 import {AccountContext, useAccount} from '../context/AccountContext';
 import {ProbeProvider} from '../context/ProbeContext';
 import {useAccountQuery, useSignOut} from '../hooks/account';
+import {useDocumentNews} from '../hooks/documentCopies';
 import {SiteSetupScreen} from '../screens/setup/SiteSetupScreen';
 import {compostScreens} from './compostScreens';
 import {documentScreens} from './documentScreens';
@@ -21,6 +22,7 @@ const placesOverHome = {index: 1, routes: [{name: 'Home'}, {name: 'Places'}]};
 const SiteNavigator = () => {
   const {site} = useAccount();
   const [isFirstRun] = useState(!site);
+  useDocumentNews();
   if (!site) {
     return (
       <ScreenStack>

@@ -1,3 +1,14 @@
+import {DocumentsScreen} from '../screens/documents/archive/DocumentsScreen';
+import {DocumentPreviewScreen} from '../screens/documents/preview/DocumentPreviewScreen';
 import {Stack} from './stack';
 
-export const documentScreens = <Stack.Group>{null}</Stack.Group>;
+export const documentScreens = (
+  <Stack.Group>
+    <Stack.Screen name="Documents" component={DocumentsScreen} />
+    <Stack.Screen
+      name="DocumentPreview"
+      component={DocumentPreviewScreen}
+      options={{title: 'Document'}}
+    />
+  </Stack.Group>
+);

@@ -2,10 +2,8 @@ import {authCalls} from './auth';
 import {batchCalls} from './batches';
 import {type ClientOptions, createClient} from './client';
 import {contactCalls} from './contacts';
-import {deliveryCalls} from './deliveries';
-import {documentCalls} from './documents';
+import {callsWithDocumentNews} from './documentNews';
 import {logCalls} from './log';
-import {lotCalls} from './lots';
 import {materialTypeCalls} from './materialTypes';
 import {placeCalls} from './places';
 import {siteCalls} from './site';
@@ -26,13 +24,11 @@ export const createBackend = (options: ClientOptions) => {
       customer: contactCalls(client, 'customer'),
     },
     materialTypes: materialTypeCalls(client),
-    lots: lotCalls(client),
     windrows: windrowCalls(client),
     log: logCalls(client),
     warnings: warningCalls(client),
     batches: batchCalls(client),
-    deliveries: deliveryCalls(client),
-    documents: documentCalls(client),
+    ...callsWithDocumentNews(client),
   };
 };
 

@@ -1,0 +1,3 @@
+import {Tag} from './Tag';
+
+export const VoidTag = () => <Tag tone="error" icon="block" text="Void" />;
