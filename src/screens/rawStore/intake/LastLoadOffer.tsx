@@ -1,0 +1,51 @@
+import {useWatch} from 'react-hook-form';
+import {Keyboard} from 'react-native';
+import {dayLabel} from '../../../../domain/days';
+import {ActionButton} from '../../../components/ActionButton';
+import {Banner} from '../../../components/Banner';
+import {ItemRow} from '../../../components/list/Item';
+import {useLastLoad} from '../../../hooks/lots';
+import {useMaterialTypes} from '../../../hooks/materialTypes';
+import {keyNumber} from '../keyLabels';
+import {asIfTyped, useFillMaterial, useIntakeForm} from './intakeForm';
+
+/** Offers what the vehicle brought last time, until the form says the same. Weights are never carried over. */
+export const LastLoadOffer = () => {
+  const {control, setValue} = useIntakeForm();
+  const fillMaterial = useFillMaterial();
+  const materialTypes = useMaterialTypes().data;
+  const [plate, supplierId, wasteKey, description] = useWatch({
+    control,
+    name: ['plate', 'supplierId', 'wasteKey', 'description'],
+  });
+  const load = useLastLoad(plate ?? '');
+  const isFilledIn =
+    load?.supplierId === supplierId &&
+    load.wasteKey === wasteKey &&
+    description !== '';
+
+  if (!load || isFilledIn) {
+    return null;
+  }
+
+  const fillIn = () => {
+    const materialType = materialTypes?.find(
+      ({id, archived}) => id === load.materialTypeId && !archived,
+    );
+    Keyboard.dismiss();
+    setValue('supplierId', load.supplierId, asIfTyped);
+    setValue('materialTypeId', materialType?.id ?? null, asIfTyped);
+    setValue('unit', load.unit, asIfTyped);
+    fillMaterial(load);
+  };
+
+  return (
+    <Banner icon="history" text={`Last here on ${dayLabel(load.receivedAt)}`}>
+      <ItemRow
+        title={load.supplierName}
+        detail={`${keyNumber(load.wasteKey)} · ${load.description}`}
+      />
+      <ActionButton title="Same as last time" onPress={fillIn} />
+    </Banner>
+  );
+};
