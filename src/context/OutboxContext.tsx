@@ -6,7 +6,7 @@ import {
   useSyncExternalStore,
 } from 'react';
 import {outdate} from '../services/cache/queryClient';
-import {cacheSentEntry} from '../services/cache/sentEntries';
+import {cacheSentEntries} from '../services/cache/sentEntries';
 import {createOutbox, type Outbox} from '../services/outbox/outbox';
 import {useBackend, useOnline} from './ConnectionContext';
 import {requiredContext} from './requiredContext';
@@ -26,7 +26,7 @@ export const OutboxProvider = ({
     createOutbox({
       owner,
       send: backend.log.add,
-      onSent: entry => cacheSentEntry(client, entry),
+      onSent: sent => cacheSentEntries(client, sent),
       onSendingEnded: () =>
         outdate(client, ['overview', 'windrow', 'log', 'warnings']),
     }),

@@ -29,7 +29,8 @@ export const restoreSession = async (device: Device) => {
 };
 
 export const storeSession = async (device: Device, session: Session) => {
-  const last = await readStored<StoredUser>(key);
+  // If the last user cannot be read, it may have been anyone.
+  const last = await readStored<StoredUser>(key).catch(() => null);
   if (!last || ownerOf(last) !== ownerOf(session)) {
     await clearStoredQueries();
     await device.files.clear();

@@ -5,16 +5,23 @@ import {failureOf, Refused} from './failures';
 export type ClientOptions = {
   serverUrl: string;
   token?: string;
-  /** Told after each request whether our server answered it. */
+  /** Told whether our server answered the latest request. */
   onContact?: (answered: boolean) => void;
   onSignedOut?: () => void;
 };
 
 const json = 'application/json';
 
-const isSuccess = ({status, headers}: AxiosResponse, mimeType: string) =>
-  status === 204 ||
-  (status < 300 && String(headers['content-type']).startsWith(mimeType));
+const isSuccess = (response: AxiosResponse, mimeType: string) => {
+  const {status, headers, data, config} = response;
+  if (status === 204) {
+    return config.method !== 'get';
+  }
+  // axios hands JSON that it cannot parse back as text.
+  const isWhole = typeof data === 'object' && data !== null;
+  const isOfType = String(headers['content-type']).startsWith(mimeType);
+  return status < 300 && isOfType && isWhole;
+};
 
 /** Every call rejects with `Refused` or `NoAnswer`. */
 export const createClient = ({
@@ -30,17 +37,29 @@ export const createClient = ({
     validateStatus: null,
   });
 
+  let requestCount = 0;
+  let latestReported = 0;
+
+  // A request that timed out in a dead spot says nothing once a later one is answered.
+  const reportContact = (requestNumber: number, answered: boolean) => {
+    if (requestNumber > latestReported) {
+      latestReported = requestNumber;
+      onContact?.(answered);
+    }
+  };
+
   const send = async <Body>(
     request: AxiosRequestConfig,
     mimeType = json,
   ): Promise<Body> => {
+    const requestNumber = ++requestCount;
     const response = await http.request<Body>(request).catch(() => undefined);
     if (response && isSuccess(response, mimeType)) {
-      onContact?.(true);
+      reportContact(requestNumber, true);
       return response.data;
     }
     const failure = failureOf(response);
-    onContact?.(failure instanceof Refused);
+    reportContact(requestNumber, failure instanceof Refused);
     if (failure instanceof Refused && failure.status === 401) {
       onSignedOut?.();
     }

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type {LogContent} from '../../../domain/log';
-import {readUnder} from '../storage';
+import {keysUnder, readStored} from '../storage';
 
 export type NewEntry = {
   windrowId: string;
@@ -17,15 +17,20 @@ export type UnsentEntry = NewEntry & {
   failure: string | null;
 };
 
-export const oldestFirst = (entries: UnsentEntry[]): UnsentEntry[] =>
-  [...entries].sort((a, b) => a.order - b.order);
+/** Reads each by itself, so that a damaged entry hides no other. */
+const readEach = async (keys: string[]) => {
+  const values = await Promise.all(
+    keys.map(key => readStored<UnsentEntry>(key).catch(() => null)),
+  );
+  const readable = values.filter(value => value !== null);
+  return {readable, isWhole: readable.length === keys.length};
+};
 
 /** One owner's entries in the phone's storage, each under a key of its own. */
 export const storedEntriesOf = (owner: string) => {
   const prefix = `outbox/1/${owner}/`;
   return {
-    readAll: async () =>
-      (await readUnder<UnsentEntry>(prefix)).map(({value}) => value),
+    readAll: async () => readEach(await keysUnder(prefix)),
     write: (entries: UnsentEntry[]) =>
       AsyncStorage.setMany(
         Object.fromEntries(
@@ -35,6 +40,7 @@ export const storedEntriesOf = (owner: string) => {
           ]),
         ),
       ),
-    remove: (id: string) => AsyncStorage.removeItem(prefix + id),
+    remove: (ids: string[]) =>
+      AsyncStorage.removeMany(ids.map(id => prefix + id)),
   };
 };
