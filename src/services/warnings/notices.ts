@@ -1,11 +1,11 @@
 import {positionLabels} from '../../../domain/log';
 import type {Warning} from '../../../domain/overheating';
-import {decimalLabel} from '../../../domain/quantities';
 import type {Notice} from '../../types/device';
+import {measuredLabel} from '../../utils/measuredLabel';
 
 const maxNoticesAtOnce = 5;
 
-export const heatLabel = ({tempC}: Warning) => `${decimalLabel(tempC)} °C`;
+export const heatLabel = ({tempC}: Warning) => measuredLabel('tempC', tempC);
 
 /** Middle, above 75 °C */
 export const breachLabel = ({position, thresholdC}: Warning) =>

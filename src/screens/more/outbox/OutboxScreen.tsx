@@ -1,0 +1,44 @@
+import {FlatList, StyleSheet} from 'react-native';
+import {useColumnStyle} from '../../../components/ScrollScreen';
+import {EmptyState} from '../../../components/States';
+import {useSenderState, useUnsentEntries} from '../../../context/OutboxContext';
+import {sizes} from '../../../theme/sizes';
+import {Counters} from './Counters';
+import {SenderCard} from './SenderCard';
+import {UnsentCard} from './UnsentCard';
+
+const allSent = (
+  <EmptyState
+    icon="cloud-done"
+    title="Everything is sent"
+    hint="Readings, turns and water wait here while there is no connection, and then go by themselves."
+  />
+);
+
+export const OutboxScreen = () => {
+  const unsent = useUnsentEntries();
+  const {status} = useSenderState();
+  const failed = unsent.filter(entry => entry.failure !== null);
+  const pending = unsent.filter(entry => entry.failure === null);
+  return (
+    <FlatList
+      // The failed ones come first, since only they need the user.
+      data={[...failed, ...pending]}
+      keyExtractor={entry => entry.content.id}
+      renderItem={({item}) => <UnsentCard entry={item} />}
+      contentContainerStyle={useColumnStyle()}
+      ListHeaderComponent={
+        <>
+          {status !== 'unreadable' && (
+            <Counters pending={pending.length} failed={failed.length} />
+          )}
+          <SenderCard />
+        </>
+      }
+      ListHeaderComponentStyle={styles.header}
+      ListEmptyComponent={status === 'idle' ? allSent : null}
+    />
+  );
+};
+
+const styles = StyleSheet.create({header: {gap: sizes.gap}});
