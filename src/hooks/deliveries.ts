@@ -25,4 +25,5 @@ export const useIssueDelivery = () =>
     'batch',
     'deliveries',
     'lot',
+    'documentSearch',
   ]);

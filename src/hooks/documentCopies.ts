@@ -3,7 +3,6 @@ import {useEffect, useMemo} from 'react';
 import type {DocumentDetail} from '../../domain/documents';
 import {useBackend} from '../context/ConnectionContext';
 import {useDevice} from '../context/DeviceContext';
-import {outdate} from '../services/cache/queryClient';
 import {documentCopies} from '../services/documents/copies';
 import {noteNews, withCompanion} from '../services/documents/knownDocuments';
 import {useIsVoid} from './documents';
@@ -22,11 +21,7 @@ export const useDocumentNews = () => {
   useEffect(
     () =>
       documentNews.subscribe(() => {
-        const news = documentNews.getSnapshot();
-        if (news.issued) {
-          outdate(client, ['documentSearch']);
-        }
-        for (const id of noteNews(client, news)) {
+        for (const id of noteNews(client, documentNews.getSnapshot())) {
           // If this fails, the marked copy is fetched when the document is next opened.
           copies.replaceVoided(id).catch(() => {});
         }

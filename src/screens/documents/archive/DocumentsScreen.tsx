@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {Banner} from '../../../components/Banner';
 import {QueryList} from '../../../components/list/QueryList';
 import {SearchBox} from '../../../components/list/SearchBox';
@@ -6,7 +6,8 @@ import {AboveKeyboard} from '../../../components/ScrollScreen';
 import type {EmptyStateProps} from '../../../components/States';
 import {isFiltering, useDocuments, useIsVoid} from '../../../hooks/documents';
 import {useSettled} from '../../../hooks/useSettled';
-import {DocumentCard} from './DocumentCard';
+import type {ScreenProps} from '../../../types/routes';
+import {DocumentCard} from '../DocumentCard';
 import {DocumentFilters, type TypeAndDays} from './DocumentFilters';
 
 const noDocuments: EmptyStateProps = {
@@ -21,7 +22,7 @@ const noMatches: EmptyStateProps = {
   hint: 'Try other words, another type or other dates.',
 };
 
-export const DocumentsScreen = () => {
+export const DocumentsScreen = ({navigation}: ScreenProps<'Documents'>) => {
   const [searched, setSearched] = useState('');
   const [typeAndDays, setTypeAndDays] = useState<TypeAndDays>({
     type: null,
@@ -32,6 +33,11 @@ export const DocumentsScreen = () => {
   const documents = useDocuments(filter);
   const isVoid = useIsVoid();
   const isWholeArchive = !isFiltering(filter) && !documents.isFromPhone;
+  const open = useCallback(
+    (documentId: string) =>
+      navigation.navigate('DocumentPreview', {documentId}),
+    [navigation],
+  );
 
   return (
     <AboveKeyboard>
@@ -55,7 +61,11 @@ export const DocumentsScreen = () => {
           </>
         }
         renderItem={document => (
-          <DocumentCard document={document} isVoid={isVoid(document)} />
+          <DocumentCard
+            document={document}
+            isVoid={isVoid(document)}
+            onOpen={open}
+          />
         )}
         empty={isWholeArchive ? noDocuments : noMatches}
       />
