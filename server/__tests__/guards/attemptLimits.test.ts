@@ -134,6 +134,13 @@ describe('across two processes, one IP address', () => {
   });
 });
 
+it('does not count sign-ins that succeed', async () => {
+  const [visitor, email] = [aVisitor(), await aKnownEmail()];
+  await statusesOf(10, () => signIn(visitor, email));
+
+  expect((await signIn(visitor, email)).status).toBe(200);
+});
+
 it('lets someone who is locked out back in by a reset', async () => {
   const email = await aKnownEmail();
   await useUpSignIns(email);
