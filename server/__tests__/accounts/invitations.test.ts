@@ -1,7 +1,7 @@
+import {startMailServer} from '../../../dev/mailServer';
 import {smtpMailer} from '../../src/mail/mailer';
 import {aColleague, anAdmin} from '../support/builders';
 import {ok} from '../support/caller';
-import {startMailServer} from '../support/mailServer';
 import {serverForTests} from '../support/testServer';
 import {askForReset, enterCode, invitationRequest} from '../support/visits';
 

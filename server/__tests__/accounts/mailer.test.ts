@@ -1,5 +1,5 @@
+import {startMailServer} from '../../../dev/mailServer';
 import {smtpMailer} from '../../src/mail/mailer';
-import {startMailServer} from '../support/mailServer';
 
 let mail;
 afterEach(() => mail.stop());

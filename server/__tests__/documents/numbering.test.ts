@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {startServerProcess} from '../../../dev/serverProcess';
 import {
   aCorrection,
   aDelivery,
@@ -10,7 +11,6 @@ import {
 import {callerAt, statusesOf, times} from '../support/caller';
 import {numbersListed} from '../support/readBack';
 import {intakeRequest} from '../support/requests';
-import {startServerProcess} from '../support/serverProcess';
 import {serverForTests} from '../support/testServer';
 
 const server = serverForTests();

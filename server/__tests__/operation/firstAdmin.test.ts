@@ -1,8 +1,8 @@
 import {codeIn} from '../../../dev/mailbox';
+import {npmRun, runToEnd} from '../../../dev/programs';
 import {connectAlone} from '../../src/db/migrate';
 import {aColleague, anAdmin, anEmail} from '../support/builders';
 import {ok} from '../support/caller';
-import {npmRun, runToEnd} from '../support/programs';
 import {aResetCode, enterCode, signIn} from '../support/visits';
 import {workbench} from '../support/workbench';
 

@@ -1,5 +1,5 @@
+import {npmRun, runToEnd} from '../../../dev/programs';
 import {aDelivery, anAdmin, anEmail, anIntake} from '../support/builders';
-import {npmRun, runToEnd} from '../support/programs';
 import {today} from '../support/requests';
 import {serverForTests} from '../support/testServer';
 

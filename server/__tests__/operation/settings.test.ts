@@ -1,5 +1,5 @@
+import {entry, runToEnd} from '../../../dev/programs';
 import {readSettings, serverSettings} from '../../src/settings';
-import {entry, runToEnd} from '../support/programs';
 
 const read = values =>
   readSettings(serverSettings, {
@@ -49,7 +49,7 @@ describe('the settings', () => {
 });
 
 it('does not start without settings, and names each that is missing', async () => {
-  const {exitCode, stderr} = await runToEnd(entry('main'));
+  const {exitCode, stderr} = await runToEnd(entry('server/src/main.ts'));
 
   expect(exitCode).toBe(1);
   expect(stderr.trim().split('\n')).toEqual([

@@ -1,7 +1,7 @@
+import {npmRun} from '../../../dev/programs';
 import {anAdmin, aPlace} from '../support/builders';
 import {callerAt} from '../support/caller';
 import {holdSites} from '../support/holdSites';
-import {npmRun} from '../support/programs';
 import {workbench} from '../support/workbench';
 
 const {aDatabase, aRelayTo, aServerOn} = workbench();

@@ -1,6 +1,6 @@
 import {createScratchDatabase} from '../../../dev/database';
+import {startServerProcess} from '../../../dev/serverProcess';
 import {startDatabaseRelay} from './databaseRelay';
-import {startServerProcess} from './serverProcess';
 
 /** Makes databases, relays and server processes, and clears them away after the file's tests. */
 export const workbench = () => {

@@ -1,10 +1,11 @@
 import {once} from 'node:events';
+import type {AddressInfo} from 'node:net';
 import {simpleParser} from 'mailparser';
-import {SMTPServer} from 'smtp-server';
-import {createMailbox} from '../../../dev/mailbox';
+import {SMTPServer, type SMTPServerOptions} from 'smtp-server';
+import {createMailbox} from './mailbox';
 
 /** A real SMTP server on loopback, which puts what it accepts into a mailbox. */
-export const startMailServer = async options => {
+export const startMailServer = async (options?: SMTPServerOptions) => {
   const mailbox = createMailbox();
   let isDown = false;
 
@@ -15,9 +16,10 @@ export const startMailServer = async options => {
     closeTimeout: 100,
     onConnect: (_session, done) => done(isDown ? new Error('Down') : null),
     onData: async (stream, {envelope}, done) => {
-      const {subject, text, html, from} = await simpleParser(stream);
+      const {subject = '', text = '', html, from} = await simpleParser(stream);
+      const letter = {from: from?.text, subject, text, html};
       for (const {address} of envelope.rcptTo) {
-        await mailbox.send({to: address, from: from.text, subject, text, html});
+        await mailbox.send({...letter, to: address});
       }
       done();
     },
@@ -29,11 +31,11 @@ export const startMailServer = async options => {
   await once(listener, 'listening');
 
   return {
-    url: `smtp://127.0.0.1:${listener.address().port}`,
+    url: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
     mailbox,
-    setDown: down => {
+    setDown: (down: boolean) => {
       isDown = down;
     },
-    stop: () => new Promise(resolve => smtp.close(resolve)),
+    stop: () => new Promise<void>(resolve => smtp.close(resolve)),
   };
 };
