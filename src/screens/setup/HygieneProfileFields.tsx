@@ -1,4 +1,5 @@
-import {type Control, useWatch} from 'react-hook-form';
+import {useEffect} from 'react';
+import {type Control, useFormContext, useWatch} from 'react-hook-form';
 import type * as z from 'zod';
 import {stepLabel} from '../../../domain/hygieneLabels';
 import {
@@ -14,13 +15,7 @@ import {NumberField} from '../../components/form/TextField';
 import {Columns, Row} from '../../components/Row';
 import {Tag} from '../../components/Tag';
 
-type Props = {
-  control: Control<
-    z.input<typeof siteSettingsSchema>,
-    unknown,
-    z.output<typeof siteSettingsSchema>
-  >;
-};
+type Settings = z.input<typeof siteSettingsSchema>;
 
 const shortLabels = {eu: 'EU', bioAbfV: 'BioAbfV', own: 'Own'};
 
@@ -39,7 +34,7 @@ const Steps = ({profile}: {profile: HygieneProfile}) => (
   </FieldFrame>
 );
 
-const OwnStepFields = ({control}: Props) => (
+const OwnStepFields = ({control}: {control: Control<Settings>}) => (
   <>
     <NumberField
       control={control}
@@ -70,8 +65,13 @@ const OwnStepFields = ({control}: Props) => (
   </>
 );
 
-export const HygieneProfileFields = ({control}: Props) => {
+export const HygieneProfileFields = () => {
+  const {control, clearErrors} = useFormContext<Settings>();
   const kind = useWatch({control, name: 'hygieneProfile.kind'});
+
+  // Or the form would point at fields that are no longer shown.
+  useEffect(() => clearErrors('hygieneProfile'), [kind, clearErrors]);
+
   return (
     <>
       <SegmentsField

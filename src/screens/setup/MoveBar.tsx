@@ -10,14 +10,17 @@ type Props = {place: Place; among: Place[]; onClose: () => void};
 /** Buttons in the row would move away with it, and a second tap would hit its neighbour. These stay put. */
 export const MoveBar = ({place, among, onClose}: Props) => {
   const movePlace = useMovePlace();
-  const position = among.indexOf(place) + 1;
+  const index = among.indexOf(place);
+  const above = among[index - 1];
+  const below = among[index + 1];
   return (
     <BottomBar>
       <Row>
         <Fill>
           <Body bold>Moving {place.name}</Body>
           <Detail aria-live="polite">
-            Position {position} of {among.length}
+            {index + 1} of {among.length}
+            {above && `, after ${above.name}`}
           </Detail>
         </Fill>
         <ActionButton
@@ -31,13 +34,13 @@ export const MoveBar = ({place, among, onClose}: Props) => {
         <OnlineButton
           title="Up"
           icon="arrow-upward"
-          disabled={position === 1}
+          disabled={!above}
           onPress={() => movePlace(place.id, -1)}
         />
         <OnlineButton
           title="Down"
           icon="arrow-downward"
-          disabled={position === among.length}
+          disabled={!below}
           onPress={() => movePlace(place.id, 1)}
         />
       </Columns>

@@ -29,8 +29,8 @@ export const SiteSettingsScreen = ({
     <FormScreen form={form} save={useChangeSite()} onSaved={finish}>
       <FormProvider {...form}>
         <SiteFields />
+        <HygieneProfileFields />
       </FormProvider>
-      <HygieneProfileFields control={form.control} />
     </FormScreen>
   );
 };

@@ -1,15 +1,13 @@
 import type {MaterialType} from '../../../../domain/materialTypes';
-import {findWasteKey, wasteKeyLabel} from '../../../../domain/wasteCatalogue';
 import {ItemCard} from '../../../components/list/Item';
 import {QueryList} from '../../../components/list/QueryList';
 import {Tag} from '../../../components/Tag';
 import {useMaterialTypes} from '../../../hooks/materialTypes';
 import type {ScreenProps} from '../../../types/routes';
+import {keyNumber} from '../../rawStore/keyLabels';
 
-const detailOf = ({wasteKey, densityTPerM3}: MaterialType) => {
-  const entry = findWasteKey(wasteKey);
-  return `${entry ? wasteKeyLabel(entry) : wasteKey} · ${densityTPerM3} t/m³`;
-};
+const detailOf = ({wasteKey, densityTPerM3}: MaterialType) =>
+  `${keyNumber(wasteKey)} · ${densityTPerM3} t/m³`;
 
 export const MaterialTypesScreen = ({
   navigation,

@@ -25,6 +25,15 @@ const SendAgain = ({user}: Props) => {
   );
 };
 
+const effectOfDeactivating = ({joined}: User, isSelf: boolean) => {
+  if (isSelf) {
+    return 'You are signed out at once, and only another admin can let you back in.';
+  }
+  return joined
+    ? 'They are signed out at once. Entries still on their phone cannot be sent until you reactivate them.'
+    : 'Their invitation stops working at once.';
+};
+
 const Deactivate = ({user}: Props) => {
   const isSelf = useUser().id === user.id;
   const changeUser = useChangeUser();
@@ -33,9 +42,7 @@ const Deactivate = ({user}: Props) => {
   const deactivate = async () => {
     const isAgreed = await confirm({
       title: `Deactivate ${isSelf ? 'yourself' : user.name}?`,
-      message: isSelf
-        ? 'You are signed out at once, and only another admin can let you back in.'
-        : 'They are signed out at once. Entries still on their phone cannot be sent until they are reactivated.',
+      message: effectOfDeactivating(user, isSelf),
       confirmLabel: 'Deactivate',
       destructive: true,
     });

@@ -7,6 +7,7 @@ import {FormScreen} from '../../../components/form/FormScreen';
 import {Section} from '../../../components/Section';
 import {useUser} from '../../../context/AccountContext';
 import type {Question} from '../../../context/ConfirmContext';
+import {useSession} from '../../../context/SessionContext';
 import {useCheckedForm} from '../../../hooks/useCheckedForm';
 import {useChangeUser, useInviteUser, useUsers} from '../../../hooks/users';
 import type {ScreenProps} from '../../../types/routes';
@@ -16,6 +17,7 @@ import {AccessActions} from './AccessActions';
 import {RoleField} from './RoleField';
 
 const InvitationForm = () => {
+  const {lastServerUrl} = useSession();
   const navigation = useNavigation();
   const form = useCheckedForm(invitationSchema, {
     id: uuid(),
@@ -37,7 +39,7 @@ const InvitationForm = () => {
       <EmailField
         control={form.control}
         name="email"
-        hint="They get a code to join with. Tell them the server’s address too"
+        hint={`They get a code to join with. Give them the server address too: ${lastServerUrl}`}
         input={{autoComplete: 'off'}}
       />
       <RoleField control={form.control} name="role" />
