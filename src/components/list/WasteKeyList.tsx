@@ -1,5 +1,5 @@
 import {useMemo, useState} from 'react';
-import {FlatList} from 'react-native';
+import {FlatList, StyleSheet} from 'react-native';
 import {
   wasteGroupName,
   type WasteKey,
@@ -48,7 +48,7 @@ export const WasteKeyList = ({recentKeys, onPick}: Props) => {
         <ItemCard title={wasteKeyLabel(item)} onPress={() => onPick(item)}>
           <Body>{item.name}</Body>
           <Detail>{wasteGroupName(item.key)}</Detail>
-          <Row wrap>
+          <Row wrap style={styles.tags}>
             {recentKeys.includes(item.key) && (
               <Tag tone="info" icon="history" text="Recently used" />
             )}
@@ -70,3 +70,5 @@ export const WasteKeyList = ({recentKeys, onPick}: Props) => {
     />
   );
 };
+
+const styles = StyleSheet.create({tags: {marginTop: 4}});

@@ -24,6 +24,7 @@ const MaterialFields = () => {
         name="description"
         label="Description"
         icon="notes"
+        input={{multiline: true, submitBehavior: 'blurAndSubmit'}}
       />
       <NumberField
         control={control}
@@ -50,6 +51,8 @@ const QuantityFields = () => {
       />
       {unit === 't' ? (
         <>
+          {/* Above its fields, where the keyboard cannot cover it. */}
+          <NetWeight />
           <Columns>
             <NumberField
               control={control}
@@ -64,11 +67,10 @@ const QuantityFields = () => {
               name="tareT"
               rechecks="grossT"
               label="Tare"
-              icon="remove"
+              icon="scale"
               unit="t"
             />
           </Columns>
-          <NetWeight />
         </>
       ) : (
         <NumberField

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {Keyboard} from 'react-native';
 import {dayLabel} from '../../../../domain/days';
@@ -9,22 +10,15 @@ import {useMaterialTypes} from '../../../hooks/materialTypes';
 import {keyNumber} from '../keyLabels';
 import {asIfTyped, useFillMaterial, useIntakeForm} from './intakeForm';
 
-/** Offers what the vehicle brought last time, until the form says the same. Weights are never carried over. */
+/** Offers what the vehicle brought last time. Weights are never carried over. */
 export const LastLoadOffer = () => {
   const {control, setValue} = useIntakeForm();
   const fillMaterial = useFillMaterial();
   const materialTypes = useMaterialTypes().data;
-  const [plate, supplierId, wasteKey, description] = useWatch({
-    control,
-    name: ['plate', 'supplierId', 'wasteKey', 'description'],
-  });
-  const load = useLastLoad(plate ?? '');
-  const isFilledIn =
-    load?.supplierId === supplierId &&
-    load.wasteKey === wasteKey &&
-    description !== '';
+  const load = useLastLoad(useWatch({control, name: 'plate'}) ?? '');
+  const [takenLoadId, setTakenLoadId] = useState<string>();
 
-  if (!load || isFilledIn) {
+  if (!load || load.id === takenLoadId) {
     return null;
   }
 
@@ -33,10 +27,12 @@ export const LastLoadOffer = () => {
       ({id, archived}) => id === load.materialTypeId && !archived,
     );
     Keyboard.dismiss();
+    setValue('plate', load.plate, asIfTyped);
     setValue('supplierId', load.supplierId, asIfTyped);
     setValue('materialTypeId', materialType?.id ?? null, asIfTyped);
     setValue('unit', load.unit, asIfTyped);
     fillMaterial(load);
+    setTakenLoadId(load.id);
   };
 
   return (

@@ -33,7 +33,7 @@ export const NetWeight = () => {
         Net weight
       </Body>
       <Figure colour={ink} style={styles.figure}>
-        {net === null ? '–' : quantityLabel(net, 't')}
+        {net === null ? '– t' : quantityLabel(net, 't')}
       </Figure>
     </Row>
   );

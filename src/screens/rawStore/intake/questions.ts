@@ -8,12 +8,13 @@ import {remainingAfter} from '../../../../domain/lotStock';
 import {quantityLabel} from '../../../../domain/quantities';
 import {findWasteKey, wasteKeyLabel} from '../../../../domain/wasteCatalogue';
 import type {Question} from '../../../context/ConfirmContext';
+import {keyName} from '../keyLabels';
 import {loadFacts} from '../loadFacts';
 
 const hazardCaution = ({wasteKey}: Intake): string | undefined => {
   const entry = findWasteKey(wasteKey);
   return entry?.hazardous
-    ? `${wasteKeyLabel(entry)} is a key for hazardous waste: ${entry.name}`
+    ? `${wasteKeyLabel(entry)} is a key for hazardous waste.`
     : undefined;
 };
 
@@ -24,6 +25,7 @@ export const hazardQuestion = (intake: Intake): Question | undefined => {
   }
   return {
     title: 'Accept hazardous waste?',
+    facts: [['Waste', keyName(intake.wasteKey)]],
     caution,
     message: 'Check the key, and that the site is permitted to take it.',
     confirmLabel: 'Accept load',

@@ -32,9 +32,9 @@ export const LotDetailScreen = ({
         lot && (
           <>
             <LotSummary lot={lot} />
-            <LotIntake lot={lot} navigation={navigation} />
-            <LotWindrows lot={lot} navigation={navigation} />
-            <LotBatches lot={lot} navigation={navigation} />
+            <LotIntake lot={lot} />
+            <LotWindrows lot={lot} />
+            <LotBatches lot={lot} />
             {lot.deliveries.length > 0 && (
               <Heading role="heading" style={styles.heading}>
                 Customers
