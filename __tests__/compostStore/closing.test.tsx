@@ -26,7 +26,7 @@ const askToClose = async weight => {
 it('closes a windrow into a new draft batch', async () => {
   await openWindrow();
   await askToClose('18,5');
-  await tap('Close');
+  await tap('Yes, close it');
   expect(await screen.findByText('left of 18.5 t')).toBeVisible();
   expect(screen.getByText('Draft')).toBeVisible();
 });
@@ -38,7 +38,7 @@ it('adds a windrow to a draft that exists', async () => {
   await type('Finished weight', '4');
   await pick('Batch', draft.code);
   await tap('Close windrow');
-  await tap('Close');
+  await tap('Yes, close it');
   expect(await screen.findByText('left of 24.0 t')).toBeVisible();
 });
 
@@ -74,7 +74,7 @@ it('leads to the batch when the reply to a closing is lost', async () => {
   const {phone} = await openWindrow();
   phone.network.loseReply('/close');
   await askToClose('18');
-  await tap('Close');
+  await tap('Yes, close it');
   await tap('Show batch');
   expect(await screen.findByText('left of 18.0 t')).toBeVisible();
 });

@@ -78,6 +78,15 @@ it('replaces the copy on screen when its details say that it is void', async () 
   expect(await shownText(phone)).toContain('VOID');
 });
 
+it('downloads the marked copy only once while it is on screen', async () => {
+  const {phone} = await voidKeptSlipOf(aSiteWithIntake());
+  const save = jest.spyOn(phone.device.files, 'save');
+  phone.leaveAndReturn();
+  await screen.findByText(/Voided by/);
+  await shownText(phone);
+  expect(save).toHaveBeenCalledTimes(1);
+});
+
 it('drops the old slip’s copy on a correction’s reply alone', async () => {
   const {phone} = await keepSlipOf(aSiteWithIntake());
   await tap('Correct');

@@ -60,7 +60,7 @@ it('shows who voided a document, when and why', async () => {
   await voidFor('Entered twice');
   expect(
     await screen.findByText(
-      /^Voided by Test admin · Today, [\d:]+ Entered twice$/,
+      /^Voided by Test admin Today, [\d:]+ · Entered twice$/,
     ),
   ).toBeVisible();
 });

@@ -10,7 +10,11 @@ import {useIsVoid} from './documents';
 const useCopies = () => {
   const backend = useBackend();
   const {files} = useDevice();
-  return useMemo(() => documentCopies(backend, files), [backend, files]);
+  const client = useQueryClient();
+  return useMemo(
+    () => documentCopies(backend, files, client),
+    [backend, files, client],
+  );
 };
 
 /** Keeps the phone's documents in step with the server's replies. Call it once, above the screens. */

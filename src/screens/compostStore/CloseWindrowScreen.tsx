@@ -59,7 +59,7 @@ const ClosingForm = ({windrow, onClosed}: FormProps) => {
     ],
     caution: cautionFor(windrow, unsent.length),
     message: `Its log ends and ${windrow.placeName} becomes free. This cannot be undone.`,
-    confirmLabel: 'Close',
+    confirmLabel: 'Yes, close it',
   });
 
   return (

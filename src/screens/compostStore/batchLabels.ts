@@ -48,6 +48,6 @@ export const shortfallLabel = (windrows: SourceWindrow[]) => {
     .filter(each => !each.hygiene.met)
     .map(({name}) => name);
   return names.length > 0
-    ? `The records of ${names.join(', ')} do not meet the hygiene profile. You can still confirm hygiene, but the data sheet will not say that they do.`
+    ? `The records of ${names.join(', ')} do not meet the hygiene profile. You can still confirm hygiene, but the data sheet will name no profile.`
     : undefined;
 };

@@ -1,38 +1,20 @@
 import {useLayoutEffect} from 'react';
+import {StyleSheet} from 'react-native';
 import type {Batch} from '../../../../domain/batches';
-import {dayLabel} from '../../../../domain/days';
-import type {Delivery} from '../../../../domain/deliveries';
-import {quantityLabel} from '../../../../domain/quantities';
-import {ActionButton, OnlineButton} from '../../../components/ActionButton';
+import {OnlineButton} from '../../../components/ActionButton';
 import {BottomBar} from '../../../components/BottomBar';
-import {ItemCard} from '../../../components/list/Item';
+import {DeliveryCard} from '../../../components/list/DeliveryCard';
 import {QueryList} from '../../../components/list/QueryList';
 import {Columns} from '../../../components/Row';
 import {Loaded} from '../../../components/States';
 import {Heading} from '../../../components/Type';
-import {VoidTag} from '../../../components/VoidTag';
 import {useMay} from '../../../context/AccountContext';
 import {useBatch} from '../../../hooks/batches';
 import {useBatchDeliveries} from '../../../hooks/deliveries';
 import {useStack} from '../../../hooks/useStack';
+import {sizes} from '../../../theme/sizes';
 import type {ScreenProps} from '../../../types/routes';
 import {BatchOverview} from './BatchOverview';
-
-const DeliveryCard = ({delivery}: {delivery: Delivery}) => {
-  const {customerName, slipNumber, slipDocId, at, qtyT, voided} = delivery;
-  const navigation = useStack();
-  return (
-    <ItemCard
-      title={customerName}
-      detail={`${slipNumber} · ${dayLabel(at)}`}
-      figure={quantityLabel(qtyT, 't')}
-      onPress={() =>
-        navigation.push('DocumentPreview', {documentId: slipDocId})
-      }>
-      {voided && <VoidTag />}
-    </ItemCard>
-  );
-};
 
 const BatchActions = ({batch: {id: batchId, status}}: {batch: Batch}) => {
   const navigation = useStack();
@@ -90,7 +72,9 @@ export const BatchDetailScreen = ({
             header={
               <>
                 <BatchOverview batch={batch} />
-                <Heading role="heading">Deliveries</Heading>
+                <Heading role="heading" style={styles.heading}>
+                  Deliveries
+                </Heading>
               </>
             }
             renderItem={delivery => <DeliveryCard delivery={delivery} />}
@@ -102,3 +86,7 @@ export const BatchDetailScreen = ({
     </Loaded>
   );
 };
+
+const styles = StyleSheet.create({
+  heading: {paddingTop: sizes.gap, paddingHorizontal: sizes.padding},
+});

@@ -34,7 +34,7 @@ const Stock = ({batch}: {batch: Batch}) => {
       />
       <Detail>
         {declaredAt
-          ? `Declared by ${declaredByName} · ${momentLabel(declaredAt)}`
+          ? `Declared by ${declaredByName}\n${momentLabel(declaredAt)}`
           : 'It can be delivered once a quality officer has declared it.'}
       </Detail>
     </Section>

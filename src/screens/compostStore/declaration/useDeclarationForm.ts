@@ -34,7 +34,7 @@ export const useDeclarationForm = (saved: BatchDraft) => {
 
   // The form may open on the phone's old copy. Saving that would wipe a colleague's newer values.
   useEffect(
-    () => reset(valuesOf(saved), {keepDirtyValues: true}),
+    () => reset(valuesOf(saved), {keepDirtyValues: true, keepDirty: true}),
     [reset, saved],
   );
 

@@ -55,7 +55,7 @@ export const DocumentsScreen = ({navigation}: ScreenProps<'Documents'>) => {
               <Banner
                 tone="caution"
                 icon="cloud-off"
-                text="Only the documents this phone knows. The whole archive needs a connection."
+                text="Showing recent documents only. The whole archive needs a connection."
               />
             )}
           </>

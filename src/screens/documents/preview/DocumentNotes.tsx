@@ -5,8 +5,8 @@ import {
   documentTypeLabels,
   type Voiding,
 } from '../../../../domain/documents';
+import {ActionButton} from '../../../components/ActionButton';
 import {Banner} from '../../../components/Banner';
-import {ItemRow} from '../../../components/list/Item';
 import {useColumnStyle} from '../../../components/ScrollScreen';
 import {Segments} from '../../../components/Segments';
 import {useIsVoid} from '../../../hooks/documents';
@@ -16,13 +16,14 @@ import {momentLabel} from '../../../utils/phoneTime';
 
 const voidingLabel = (voiding: Voiding | null) =>
   voiding
-    ? `Voided by ${voiding.userName} · ${momentLabel(voiding.at)}\n${voiding.reason}`
+    ? `Voided by ${voiding.userName}\n${momentLabel(voiding.at)} · ${voiding.reason}`
     : 'This document has been voided';
 
 const SlipLink = ({relation, to}: {relation: string; to: DocumentLink}) => {
   const navigation = useStack();
   return (
-    <ItemRow
+    <ActionButton
+      type="outline"
       icon="swap-horiz"
       title={`${relation} ${to.number}`}
       onPress={() => navigation.push('DocumentPreview', {documentId: to.id})}
@@ -56,11 +57,11 @@ export const DocumentNotes = ({document, onSwitch}: Props) => {
           onChange={picked => picked !== type && onSwitch(companion.id)}
         />
       )}
+      {replacedBy && <SlipLink relation="Replaced by" to={replacedBy} />}
+      {replaces && <SlipLink relation="Replaces" to={replaces} />}
       {isVoid(document) && (
         <Banner tone="error" icon="block" text={voidingLabel(voided)} />
       )}
-      {replacedBy && <SlipLink relation="Replaced by" to={replacedBy} />}
-      {replaces && <SlipLink relation="Replaces" to={replaces} />}
     </ScrollView>
   );
 };

@@ -1,0 +1,23 @@
+import {dayLabel} from '../../../domain/days';
+import type {Delivery} from '../../../domain/deliveries';
+import {quantityLabel} from '../../../domain/quantities';
+import {useStack} from '../../hooks/useStack';
+import {VoidTag} from '../VoidTag';
+import {ItemCard} from './Item';
+
+/** Leads to the delivery's slip. */
+export const DeliveryCard = ({delivery}: {delivery: Delivery}) => {
+  const {customerName, slipNumber, slipDocId, at, qtyT, voided} = delivery;
+  const navigation = useStack();
+  return (
+    <ItemCard
+      title={customerName}
+      detail={`${slipNumber} · ${dayLabel(at)}`}
+      figure={quantityLabel(qtyT, 't')}
+      onPress={() =>
+        navigation.push('DocumentPreview', {documentId: slipDocId})
+      }>
+      {voided && <VoidTag />}
+    </ItemCard>
+  );
+};
