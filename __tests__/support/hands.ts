@@ -29,5 +29,6 @@ export const pickDate = async (label, date) => {
   fireEvent(await screen.findByTestId('date-picker'), 'pick', date);
 };
 
+// Compares a count, because printing the elements at each failed try starves the app.
 export const untilGone = text =>
-  waitFor(() => expect(screen.queryAllByText(text)).toHaveLength(0));
+  waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
