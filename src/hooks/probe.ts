@@ -13,6 +13,14 @@ export const useProbeSample = () => {
   return useSyncExternalStore(sample.subscribe, sample.getSnapshot);
 };
 
+export const useSampleKind = () => {
+  const {sample} = useProbeLink();
+  return useSyncExternalStore(
+    sample.subscribe,
+    () => sample.getSnapshot().kind,
+  );
+};
+
 /** Listens to the probe while the screen is in front. What it sent before does not count. */
 export const useProbeWhileFocused = () => {
   useFocusEffect(useHoldProbe());

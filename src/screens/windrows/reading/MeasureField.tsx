@@ -67,8 +67,6 @@ export const MeasureField = ({
         <TextInput
           aria-label={name}
           value={isEditing && !isTyped ? textAtFocus : text}
-          placeholder="–"
-          placeholderTextColor={palette.secondaryText}
           keyboardType={measure === 'tempC' ? signedKeyboard : 'decimal-pad'}
           autoCorrect={false}
           selectTextOnFocus
@@ -93,7 +91,7 @@ export const MeasureField = ({
 
 const styles = StyleSheet.create({
   field: {gap: 2},
-  label: {minHeight: 24},
+  label: {minHeight: 24, alignContent: 'center'},
   box: {
     gap: 2,
     paddingHorizontal: 8,

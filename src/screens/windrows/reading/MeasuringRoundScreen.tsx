@@ -36,7 +36,7 @@ const MeasuringRound = ({places}: {places: PlaceState[]}) => {
       onSaved={readings => addMeasured({windrow: current, readings})}
       round={{
         progress: `${round.active.indexOf(current) + 1} of ${round.active.length}`,
-        lastMeasured: round.measured.at(-1),
+        measured: round.measured,
         onSkip: () => skip(current),
       }}
     />

@@ -25,7 +25,7 @@ type Props = {
   windrow: WindrowState;
   guard: TapGuard;
   onSaved: (readings: Reading[]) => void;
-  round?: {progress: string; lastMeasured?: Measured; onSkip: () => void};
+  round?: {progress: string; measured: Measured[]; onSkip: () => void};
 };
 
 const skipQuestion: Question = {
@@ -55,11 +55,9 @@ export const SetTaker = ({windrow, guard, onSaved, round}: Props) => {
     }
   };
 
+  const previous = round?.measured.slice(-1) ?? [];
   const here = {windrow, readings: keptReadings(draft)};
-  const warnings = heatWarnings(
-    round?.lastMeasured ? [round.lastMeasured, here] : [here],
-    overheatC,
-  );
+  const warnings = heatWarnings([...previous, here], overheatC);
 
   return (
     <AboveKeyboard>
@@ -67,7 +65,10 @@ export const SetTaker = ({windrow, guard, onSaved, round}: Props) => {
         {warnings.length > 0 && (
           <Banner tone="alarm" text={warnings.join('\n')} />
         )}
-        <PlaceHeading windrow={windrow} progress={round?.progress}>
+        <PlaceHeading
+          windrow={windrow}
+          progress={round?.progress}
+          savedCount={round?.measured.length}>
           {round && (
             <ActionButton
               type="outline"

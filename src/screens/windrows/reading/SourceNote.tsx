@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 import {Glyph, type GlyphName} from '../../../components/Glyph';
 import {Row} from '../../../components/Row';
 import {Detail} from '../../../components/Type';
-import {useProbeSample, useProbeState} from '../../../hooks/probe';
+import {useProbeState, useSampleKind} from '../../../hooks/probe';
 import type {ProbeSample} from '../../../services/probe/sampler';
 import type {ColourName} from '../../../theme/palettes';
 import {isProbeInPosition, type SetDraft} from './setDraft';
@@ -36,7 +36,7 @@ const sampleNotes: Record<ProbeSample['kind'], NoteProps> = {
 /** Says where the values in the fields come from, or why there are none. */
 export const SourceNote = ({draft}: {draft: SetDraft}) => {
   const isConnected = useProbeState().status === 'connected';
-  const {kind} = useProbeSample();
+  const kind = useSampleKind();
   const {kept, typed} = draft.slots[draft.position];
 
   if (kept && !typed) {
@@ -49,9 +49,7 @@ export const SourceNote = ({draft}: {draft: SetDraft}) => {
     return <Note icon="edit" text="Typed by hand" />;
   }
   if (!isConnected) {
-    return (
-      <Note icon="edit" text={`Type the values at the ${draft.position}`} />
-    );
+    return <Note icon="edit" text="Type the values" />;
   }
   if (!isProbeInPosition(draft)) {
     const text = `Move the probe to the ${draft.position}`;
