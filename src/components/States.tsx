@@ -18,7 +18,7 @@ export const EmptyState = ({icon, title, hint, children}: EmptyStateProps) => (
     <Glyph name={icon} colour="secondaryText" size={56} />
     <Heading centred>{title}</Heading>
     {hint !== undefined && <Detail centred>{hint}</Detail>}
-    {children}
+    <View style={styles.actions}>{children}</View>
   </View>
 );
 
@@ -73,4 +73,5 @@ const styles = StyleSheet.create({
     gap: sizes.gap,
     padding: 2 * sizes.padding,
   },
+  actions: {minWidth: 200, gap: sizes.gap},
 });
