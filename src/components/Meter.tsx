@@ -2,7 +2,13 @@ import {StyleSheet, View} from 'react-native';
 import type {ColourName} from '../theme/palettes';
 import {usePalette} from '../theme/usePalette';
 
-type Props = {label: string; value: number; max: number; colour: ColourName};
+type Props = {
+  /** Without one, a screen reader skips the bar. */
+  label?: string;
+  value: number;
+  max: number;
+  colour: ColourName;
+};
 
 /** A bar that is filled as far as `value` is of `max`. */
 export const Meter = ({label, value, max, colour}: Props) => {
@@ -10,6 +16,7 @@ export const Meter = ({label, value, max, colour}: Props) => {
   const percent = Math.min(100, Math.round((100 * value) / max));
   return (
     <View
+      accessible={label !== undefined}
       role="meter"
       aria-label={label}
       aria-valuemin={0}

@@ -32,6 +32,7 @@ export const ChartCard = ({measure, readings, period}: Props) => {
     () => ({
       lines: linesOf(readings, measure),
       period,
+      startsAtZero: measure !== 'tempC',
       thresholdC: measure === 'tempC' ? overheatC : undefined,
     }),
     [readings, measure, period, overheatC],

@@ -42,4 +42,4 @@ export const LineChart = ({plot, label}: {plot: Plot; label: string}) => {
   );
 };
 
-const styles = StyleSheet.create({chart: {height, pointerEvents: 'box-only'}});
+const styles = StyleSheet.create({chart: {height}});

@@ -1,11 +1,16 @@
+import {eachDayOfInterval} from 'date-fns/eachDayOfInterval';
 import {format} from 'date-fns/format';
-import {milliseconds} from 'date-fns/milliseconds';
 import type {EChartsOption, LineSeriesOption} from 'echarts';
 import type {Position} from '../../../../domain/log';
 import type {Palette} from '../../../theme/palettes';
 import type {Line, Period} from './chartData';
 
-export type Plot = {lines: Line[]; period: Period; thresholdC?: number};
+export type Plot = {
+  lines: Line[];
+  period: Period;
+  startsAtZero: boolean;
+  thresholdC?: number;
+};
 
 /** Tells the lines apart for someone who cannot tell their colours apart. */
 export const symbols = {
@@ -15,6 +20,14 @@ export const symbols = {
 } as const satisfies Record<Position, string>;
 
 const mostPointsForLargeSymbols = 20;
+const mostDayLabels = 5;
+
+// echarts would start counting anew on the first of a month, and leave uneven gaps.
+const labelledDays = (period: Period): number[] => {
+  const days = eachDayOfInterval(period).map(day => day.getTime());
+  const step = Math.ceil(days.length / mostDayLabels);
+  return days.filter((_day, index) => index % step === 0);
+};
 
 const positionSeries = (
   {position, points}: Line,
@@ -41,10 +54,11 @@ const thresholdSeries = (
 });
 
 export const chartOption = (
-  {lines, period, thresholdC}: Plot,
+  {lines, period, startsAtZero, thresholdC}: Plot,
   palette: Palette,
 ): EChartsOption => {
   const axisLabel = {color: palette.secondaryText, fontSize: 12};
+  const days = labelledDays(period);
   const series = lines.map(line => positionSeries(line, palette));
   return {
     animation: false,
@@ -53,18 +67,17 @@ export const chartOption = (
       type: 'time',
       min: ({min}) => Math.min(min, period.start),
       max: ({max}) => Math.max(max, period.end),
-      minInterval: milliseconds({days: 1}),
-      splitNumber: 4,
+      axisTick: {customValues: days},
       axisLine: {onZero: false, lineStyle: {color: palette.fieldLine}},
       axisLabel: {
         ...axisLabel,
-        hideOverlap: true,
+        customValues: days,
         formatter: time => format(time, 'd MMM'),
       },
     },
     yAxis: {
       type: 'value',
-      scale: true,
+      scale: !startsAtZero,
       axisLabel,
       splitLine: {lineStyle: {color: palette.border}},
     },

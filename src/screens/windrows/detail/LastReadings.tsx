@@ -9,7 +9,7 @@ import {
 } from '../../../../domain/log';
 import type {Windrow} from '../../../../domain/windrows';
 import {ActionButton} from '../../../components/ActionButton';
-import {Columns} from '../../../components/Row';
+import {Columns, Row} from '../../../components/Row';
 import {Section} from '../../../components/Section';
 import {Caption, Detail, Figure} from '../../../components/Type';
 import {measuredLabel} from '../../../utils/measuredLabel';
@@ -26,9 +26,10 @@ const Values = ({reading}: {reading: LastReading}) => (
       const value = reading[gas];
       return (
         value !== null && (
-          <Detail key={gas} colour="text">
-            {measureLabels[gas].name} {measuredLabel(gas, value)}
-          </Detail>
+          <Row key={gas} wrap>
+            <Detail style={styles.gas}>{measureLabels[gas].name}</Detail>
+            <Detail colour="text">{measuredLabel(gas, value)}</Detail>
+          </Row>
         )
       );
     })}
@@ -81,5 +82,6 @@ export const LastReadings = ({windrow}: {windrow: Windrow}) => {
 
 const styles = StyleSheet.create({
   inTitleLine: {margin: -8},
-  position: {gap: 2},
+  position: {gap: 3},
+  gas: {minWidth: 28},
 });

@@ -1,3 +1,4 @@
+import {useEffect} from 'react';
 import type {Windrow} from '../../../../domain/windrows';
 import {HygieneResult} from '../../../components/HygieneResult';
 import {QueryList} from '../../../components/list/QueryList';
@@ -7,6 +8,7 @@ import {useTimeline} from '../../../hooks/log';
 import {useWindrow} from '../../../hooks/windrows';
 import {Refused} from '../../../services/backend/failures';
 import type {ScreenProps} from '../../../types/routes';
+import {windrowLabel} from '../../../utils/windrowLabel';
 import {Composition} from './Composition';
 import {LastReadings} from './LastReadings';
 import {LogActions} from './LogActions';
@@ -53,8 +55,19 @@ const WindrowDetail = ({windrow, refetchWindrow}: Props) => {
   );
 };
 
-export const WindrowDetailScreen = ({route}: ScreenProps<'WindrowDetail'>) => {
+export const WindrowDetailScreen = ({
+  route,
+  navigation,
+}: ScreenProps<'WindrowDetail'>) => {
   const query = useWindrow(route.params.windrowId);
+  const title = query.data && windrowLabel(query.data);
+
+  useEffect(() => {
+    if (title) {
+      navigation.setOptions({title});
+    }
+  }, [navigation, title]);
+
   if (query.error instanceof Refused && query.error.status === 404) {
     return (
       <EmptyState

@@ -70,12 +70,7 @@ const MaturityBand = ({
       </Detail>
       <Detail>{quantityLabel(volumeM3, 'm3')}</Detail>
     </Row>
-    <Meter
-      label="Volume against the largest windrow"
-      value={volumeM3}
-      max={largestVolumeM3}
-      colour={stage}
-    />
+    <Meter value={volumeM3} max={largestVolumeM3} colour={stage} />
   </View>
 );
 
