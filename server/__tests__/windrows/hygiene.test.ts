@@ -135,6 +135,38 @@ describe('a windrow’s hygiene', () => {
   });
 });
 
+describe('a result that was shown before', () => {
+  beforeEach(async () => {
+    await aTemperature(admin, windrow, 70, '2025-10-26T23:50:00+01:00');
+    await aTemperature(admin, windrow, 70, '2025-10-27T00:10:00+01:00');
+    await hygieneNow();
+  });
+
+  test('follows a new reading', async () => {
+    await measure(70, [28]);
+
+    expect((await hygieneNow()).met).toBe(true);
+  });
+
+  test('follows a change of profile', async () => {
+    await pickProfile({kind: 'own', tempC: 55, days: 2, turns: 0});
+
+    expect((await hygieneNow()).met).toBe(true);
+  });
+
+  test('follows a change of time zone', async () => {
+    await ok(admin.patch('/site', {timeZone: 'Europe/London'}));
+
+    expect((await hygieneNow()).days).toBe(1);
+  });
+
+  test('follows the calendar', async () => {
+    server.setClock('2025-11-05T12:00:00Z');
+
+    expect((await hygieneNow()).lastRunEnd).toMatchObject({cause: 'gap'});
+  });
+});
+
 describe('a batch’s hygiene', () => {
   const stricter = {kind: 'own', tempC: 80, days: 10, turns: 0};
 

@@ -5,7 +5,7 @@ import {logEntries} from '../../db/schema/log';
 import {type SiteContext, todayAtSite} from '../context';
 import {groupBy} from '../groupBy';
 
-type Countable = {
+export type Countable = {
   id: string;
   closedAt: Day | null;
   frozenHygiene: Hygiene | null;

@@ -10,8 +10,8 @@ import type {SiteContext} from '../context';
 import {groupBy} from '../groupBy';
 import {listPlaces} from '../site/places';
 import {found} from '../siteRows';
-import {loadHygiene} from './hygiene';
 import {latestSetsOf} from './latestSets';
+import {recallHygiene} from './rememberedHygiene';
 
 const selectLines = ({db}: SiteContext, windrowIds: string[]) =>
   db
@@ -54,7 +54,7 @@ const selectWindrows = ({db, site}: SiteContext, which: SQL | undefined) =>
     .where(and(eq(windrows.siteId, site.id), which))
     .orderBy(windrows.builtAt, windrows.name);
 
-/** Four queries, whether for one windrow or for sixty. */
+/** Five queries, whether for one windrow or for sixty. */
 const loadWindrows = async (
   context: SiteContext,
   which: SQL | undefined,
@@ -64,7 +64,7 @@ const loadWindrows = async (
   const [lines, sets, hygieneOf] = await Promise.all([
     selectLines(context, ids),
     latestSetsOf(context, ids),
-    loadHygiene(context, rows),
+    recallHygiene(context, rows),
   ]);
   const linesOf = groupBy(lines, line => line.windrowId);
   const setsOf = groupBy(sets, set => set.windrowId);
