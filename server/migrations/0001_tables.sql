@@ -107,6 +107,7 @@ CREATE TABLE "documents" (
 	"qty" numeric(12, 3) NOT NULL,
 	"unit" "unit" NOT NULL,
 	"search_key" text NOT NULL,
+	"short_parts" text[] GENERATED ALWAYS AS (short_parts_of(search_key)) STORED NOT NULL,
 	"sha256" text NOT NULL,
 	"fingerprint" text NOT NULL,
 	"payload_snapshot" jsonb NOT NULL,
@@ -275,6 +276,7 @@ CREATE UNIQUE INDEX "documents_site_id_number_index" ON "documents" USING btree 
 CREATE INDEX "documents_site_id_created_at_arrival_index" ON "documents" USING btree ("site_id","created_at","arrival");--> statement-breakpoint
 CREATE INDEX "documents_site_id_type_created_at_arrival_index" ON "documents" USING btree ("site_id","type","created_at","arrival");--> statement-breakpoint
 CREATE INDEX "documents_search" ON "documents" USING gin ("search_key" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "documents_short_search" ON "documents" USING gin ("short_parts");--> statement-breakpoint
 CREATE INDEX "documents_lot_id_index" ON "documents" USING btree ("lot_id");--> statement-breakpoint
 CREATE INDEX "documents_delivery_id_index" ON "documents" USING btree ("delivery_id");--> statement-breakpoint
 CREATE INDEX "log_entries_windrow_id_at_arrival_index" ON "log_entries" USING btree ("windrow_id","at","arrival");--> statement-breakpoint

@@ -71,6 +71,9 @@ describe('the archive', () => {
       {q: ' garten  MULLER'},
       ['IN-2025-0001'],
     ],
+    ['one letter inside a word', {q: 'Ü'}, ['IN-2025-0001']],
+    ['the last two digits of a number', {q: '03'}, ['IN-2025-0003']],
+    ['a quote or a brace, as letters', {q: '" {'}, []],
     ['a percent sign, as a letter', {q: '%'}, ['IN-2025-0002']],
     ['an underscore or a backslash, as letters', {q: '_ \\'}, []],
     [

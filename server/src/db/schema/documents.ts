@@ -1,3 +1,4 @@
+import {sql} from 'drizzle-orm';
 import {
   index,
   integer,
@@ -37,6 +38,10 @@ export const documents = pgTable(
     qty: quantity().notNull(),
     unit: unit().notNull(),
     searchKey: text().notNull(),
+    shortParts: text()
+      .array()
+      .notNull()
+      .generatedAlwaysAs(sql`short_parts_of(search_key)`),
     sha256: text().notNull(),
     fingerprint: fingerprint(),
     payloadSnapshot: jsonb().$type<Snapshot>().notNull(),
@@ -47,6 +52,7 @@ export const documents = pgTable(
     index().on(table.siteId, table.createdAt, table.arrival),
     index().on(table.siteId, table.type, table.createdAt, table.arrival),
     index('documents_search').using('gin', table.searchKey.op('gin_trgm_ops')),
+    index('documents_short_search').using('gin', table.shortParts),
     index().on(table.lotId),
     index().on(table.deliveryId),
   ],

@@ -1,4 +1,4 @@
-import {and, eq, gte, like, lt, or, sql} from 'drizzle-orm';
+import {and, arrayContains, eq, gte, like, lt, or, sql} from 'drizzle-orm';
 import type {
   DocumentDetail,
   DocumentLink,
@@ -37,14 +37,14 @@ const selectDocuments = ({db}: SiteContext) =>
     .from(documents)
     .leftJoin(voidings, eq(voidings.documentId, documents.id));
 
+// The trigram index behind `like` finds nothing shorter than three characters.
+const hasWord = (word: string) =>
+  word.length < 3
+    ? arrayContains(documents.shortParts, [word])
+    : like(documents.searchKey, `%${word.replace(/[\\%_]/g, '\\$&')}%`);
+
 const hasEveryWord = (text: string) =>
-  and(
-    ...searchKeyOf(text)
-      .split(' ')
-      .map(word =>
-        like(documents.searchKey, `%${word.replace(/[\\%_]/g, '\\$&')}%`),
-      ),
-  );
+  and(...searchKeyOf(text).split(' ').filter(Boolean).map(hasWord));
 
 export const listDocuments = (
   context: SiteContext,
