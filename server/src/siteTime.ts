@@ -1,4 +1,5 @@
-import {tz} from '@date-fns/tz';
+import {tz, tzOffset} from '@date-fns/tz';
+import {addMinutes} from 'date-fns/addMinutes';
 import {format} from 'date-fns/format';
 import type {Day, Instant} from '../../domain/fields';
 
@@ -9,5 +10,8 @@ export const atSite = (
   pattern: string,
 ): string => format(instant, pattern, {in: tz(timeZone)});
 
-export const dayAtSite = (timeZone: string, instant: Date | Instant): Day =>
-  atSite(timeZone, instant, 'yyyy-MM-dd');
+/** Every save asks this, and `atSite` takes several times as long. */
+export const dayAtSite = (timeZone: string, instant: Date | Instant): Day => {
+  const offset = tzOffset(timeZone, new Date(instant));
+  return addMinutes(instant, offset).toISOString().slice(0, 10);
+};

@@ -25,6 +25,9 @@ export const openDatabase = (
     idle_in_transaction_session_timeout: 15_000,
     // PostgreSQL keeps the limits above. This one holds when the line goes dead.
     query_timeout: 20_000,
+    // The usual value for an SSD. At its default, PostgreSQL reads ten years of
+    // lots to find the few hundred that are in today's windrows.
+    options: '-c random_page_cost=1.1',
   });
   // Without both listeners, a database restart would end the process. The
   // pool only repeats what an idle client has already reported.
