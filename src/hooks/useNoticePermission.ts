@@ -31,7 +31,7 @@ export const useNoticePermission = () => {
 
   const openSettings = () => {
     setInSettings(true);
-    return Linking.openSettings();
+    void Linking.openSettings();
   };
 
   return {isAllowed, openSettings};

@@ -45,12 +45,12 @@ const WarningCard = ({warning}: {warning: Warning}) => {
   );
 };
 
-const NoticesOff = ({openSettings}: {openSettings: () => Promise<void>}) => (
+const NoticesOff = ({openSettings}: {openSettings: () => void}) => (
   <Banner
     tone="caution"
     icon="notifications-off"
     text="Notifications are off, so this phone will not alert you to a new warning.">
-    <ActionButton title="Open settings" {...useAction(openSettings)} />
+    <ActionButton title="Open settings" onPress={openSettings} />
   </Banner>
 );
 

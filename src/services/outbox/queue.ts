@@ -15,6 +15,7 @@ const explainFailedWrite = () => {
 export const createQueue = (owner: string) => {
   const stored = storedEntriesOf(owner);
   const entries = createStore<UnsentEntry[]>([]);
+  let loading: Promise<boolean> | undefined;
   let lastOrder = 0;
 
   const allBut = (ids: string[]) => {
@@ -34,7 +35,13 @@ export const createQueue = (owner: string) => {
     show(changed);
   };
 
-  // The clock can be set back, and the list lacks what is unread or still being written.
+  const read = async () => {
+    const {readable, isWhole} = await stored.readAll();
+    show(readable);
+    return isWhole;
+  };
+
+  // The clock can be set back, and the list lacks what is unreadable or still being written.
   const nextOrder = () => {
     const lastListed = entries.getSnapshot().at(-1)?.order ?? 0;
     lastOrder = Math.max(Date.now(), lastListed, lastOrder) + 1;
@@ -45,15 +52,17 @@ export const createQueue = (owner: string) => {
     entries,
     write,
     /** Lists what can be read from storage, and resolves to whether that was all. */
-    load: async () => {
-      const {readable, isWhole} = await stored.readAll();
-      show(readable);
-      return isWhole;
+    load: () => {
+      loading = read();
+      return loading;
     },
-    append: (added: NewEntry[]) =>
-      write(
+    /** Puts entries behind all the others, also those that are still being read. */
+    append: async (added: NewEntry[]) => {
+      await Promise.allSettled([loading]);
+      await write(
         added.map(entry => ({...entry, order: nextOrder(), failure: null})),
-      ),
+      );
+    },
     remove: async (ids: string[]) => {
       await stored.remove(ids).catch(explainFailedWrite);
       entries.set(allBut(ids));

@@ -9,7 +9,7 @@ type Standing =
   | {status: 'idle' | 'sending' | 'unreadable'}
   | {status: 'paused'; reason: string};
 
-/** A problem stands while the next try is under way, so that its message does not blink. */
+/** A problem stands until a later try gets through, so that its message does not blink. */
 export type SenderState = Standing & {isBusy: boolean};
 
 export type SenderOptions = {
@@ -20,11 +20,13 @@ export type SenderOptions = {
   onSendingEnded: () => void;
 };
 
+const sending: SenderState = {status: 'sending', isBusy: true};
+
 export const retryAfterMs = 10_000;
 
 // Each update of the list makes the screens go through every entry that is
 // left. With an update for each entry, a long queue would take quadratic time.
-export const maxUpdatesPerPass = 10;
+const maxUpdatesPerPass = 10;
 
 const inBatches = (entries: UnsentEntry[]): UnsentEntry[][] => {
   const size = Math.ceil(entries.length / maxUpdatesPerPass);
@@ -116,16 +118,13 @@ export const createSender = (
       return;
     }
     clearTimeout(retryTimer);
-    state.set(
-      before.status === 'idle'
-        ? {status: 'sending', isBusy: true}
-        : {...before, isBusy: true},
-    );
+    state.set(before.status === 'idle' ? sending : {...before, isBusy: true});
     try {
       isAllRead ||= await queue.load();
       while (isOpen && pending().length > 0) {
         for (const batch of inBatches(pending())) {
           await sendBatch(batch);
+          state.set(sending);
         }
       }
       stop({status: 'idle'});

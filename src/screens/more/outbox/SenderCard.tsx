@@ -25,8 +25,10 @@ export const SenderCard = () => {
         <Banner
           tone="caution"
           icon="pause-circle-outline"
-          text="Sending is paused, and goes on by itself">
-          <Detail colour="cautionText">{sender.reason}</Detail>
+          text="Sending is paused">
+          <Detail colour="cautionText">
+            {sender.reason}. Nothing is lost, and the app keeps trying.
+          </Detail>
         </Banner>
       )}
       {sender.status === 'unreadable' && (

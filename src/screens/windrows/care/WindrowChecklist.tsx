@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {ActionButton} from '../../../components/ActionButton';
 import {CheckRow} from '../../../components/CheckRow';
 import {Section} from '../../../components/Section';
@@ -12,7 +12,17 @@ type Props = {
   onChange: (tickedIds: string[]) => void;
 };
 
+/** How much of a name fits beside a checkbox in half of a small phone. */
+const lettersInHalf = 11;
+
 export const WindrowChecklist = ({windrows, tickedIds, onChange}: Props) => {
+  const {width, fontScale} = useWindowDimensions();
+  const fitTwoAbreast =
+    width >= sizes.contentWidth ||
+    windrows.every(
+      ({placeName, name}) =>
+        Math.max(placeName.length, name.length) * fontScale <= lettersInHalf,
+    );
   const allIds = windrows.map(({id}) => id);
   const areAllTicked = allIds.every(id => tickedIds.includes(id));
 
@@ -40,7 +50,7 @@ export const WindrowChecklist = ({windrows, tickedIds, onChange}: Props) => {
       }>
       <View style={styles.grid}>
         {windrows.map(({id, placeName, name}) => (
-          <View key={id} style={styles.cell}>
+          <View key={id} style={fitTwoAbreast ? styles.half : styles.whole}>
             <CheckRow
               label={placeName}
               detail={name}
@@ -56,5 +66,6 @@ export const WindrowChecklist = ({windrows, tickedIds, onChange}: Props) => {
 
 const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap', rowGap: sizes.gap},
-  cell: {width: '50%', paddingRight: sizes.gap},
+  half: {width: '50%', paddingRight: sizes.gap},
+  whole: {width: '100%'},
 });
