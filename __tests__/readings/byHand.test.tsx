@@ -1,7 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {fireEvent, screen} from '@testing-library/react-native';
 import {tap, type} from '../support/hands';
-import {atTakeReading, field, pressBack, typeValues} from './yard';
+import {
+  atTakeReading,
+  field,
+  pressBack,
+  typeValues,
+  untilButtonsWake,
+} from './yard';
 
 const withoutProbe = () => atTakeReading({knowsProbe: false});
 
@@ -71,8 +77,9 @@ describe('when the phone’s storage is full', () => {
   const afterFailedSave = async () => {
     const yard = await withoutProbe();
     await typeValues('64.2');
+    await untilButtonsWake();
     AsyncStorage.setMany.mockRejectedValueOnce(new Error('Disk full'));
-    fireEvent.press(screen.getByText('Save'));
+    await tap('Save');
     await screen.findByText(/could not be stored on the phone/);
     return yard;
   };
@@ -96,7 +103,7 @@ describe('when the phone’s storage is full', () => {
 it('saves once on a double tap', async () => {
   const {phone} = await withoutProbe();
   await typeValues('64.2');
-  fireEvent.press(screen.getByText('Save'));
+  await tap('Save');
   fireEvent.press(screen.getByText('Save'));
   await screen.findByText('Strike out');
   expect(

@@ -2,7 +2,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {aPlace, aTemperature} from '../../server/__tests__/support/builders';
 import {daysAgo} from '../../server/__tests__/support/requests';
 import {tap} from '../support/hands';
-import {aYard, field} from './yard';
+import {aYard, field, untilButtonsWake} from './yard';
 
 const place = name => screen.findByRole('heading', {name});
 
@@ -100,14 +100,14 @@ describe('the next windrow', () => {
   it('cannot be saved while the probe may still be in the last one', async () => {
     const {send} = await inRoundOf(2);
     await tap('Skip');
-    await screen.findByRole('button', {name: 'Keep', disabled: false});
+    await untilButtonsWake();
     await send('T=61;CO2=12.5');
     expect(screen.getByRole('button', {name: 'Save'})).toBeDisabled();
   });
 
   it('is not skipped by a double tap', async () => {
     await inRoundOf(3);
-    fireEvent.press(screen.getByText('Skip'));
+    await tap('Skip');
     fireEvent.press(screen.getByText('Skip'));
     expect(screen.getByText('2 of 3')).toBeVisible();
   });

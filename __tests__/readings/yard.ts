@@ -78,6 +78,9 @@ export const typeValues = async (tempC, co2Pct = '12') => {
 
 export const field = label => screen.getByLabelText(label);
 
+export const untilButtonsWake = () =>
+  screen.findByRole('button', {name: 'Keep', disabled: false});
+
 /** From here on, timeouts run only as the test advances them. React and the sockets go on. */
 export const stopTheClock = () =>
   jest.useFakeTimers({

@@ -3,7 +3,15 @@ import {ActionButton} from '../../../components/ActionButton';
 import {Banner} from '../../../components/Banner';
 import {BottomBar} from '../../../components/BottomBar';
 import {Fill, Row} from '../../../components/Row';
-import {hasUnsavedValues, nextOpenPosition, type SetDraft} from './setDraft';
+import {Detail} from '../../../components/Type';
+import {useProbeSample} from '../../../hooks/probe';
+import {liveValuesOf} from '../../../services/probe/sampler';
+import {
+  hasUnsavedValues,
+  nextOpenPosition,
+  readingToKeep,
+  type SetDraft,
+} from './setDraft';
 import type {GuardedButton} from './useTapGuard';
 
 type Props = {
@@ -13,11 +21,24 @@ type Props = {
   keep: GuardedButton;
 };
 
+/** The field that refuses may be out of sight. */
+const RefusalNote = ({draft}: {draft: SetDraft}) => {
+  const live = liveValuesOf(useProbeSample());
+  return (
+    !readingToKeep(draft, live) && (
+      <Detail aria-live="polite" bold centred colour="errorText">
+        Check the marked fields
+      </Detail>
+    )
+  );
+};
+
 export const KeepBar = ({draft, failure, save, keep}: Props) => {
   const canSave = draft.isChosen || hasUnsavedValues(draft);
   return (
     <BottomBar>
       {failure !== undefined && <Banner tone="error" text={failure} />}
+      {draft.isRefused && <RefusalNote draft={draft} />}
       <Row>
         <Fill>
           <ActionButton

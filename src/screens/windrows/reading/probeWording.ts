@@ -27,7 +27,7 @@ export const probeWording: Record<ProbeState['status'], Wording> = {
   deniedForGood: {
     ...blocked,
     title: 'Bluetooth is blocked',
-    hint: 'Give Turnwell the permission in Settings, or type the values',
+    hint: 'Allow it, or type the values',
     enableLabel: 'Settings',
   },
   off: {

@@ -77,6 +77,13 @@ export const valuesAt = (
   return typed ? {...measured, ...typed, ...byHand} : measured;
 };
 
+/** What the selected position would be kept as, unless a field refuses. */
+export const readingToKeep = (
+  draft: SetDraft,
+  live?: ProbeValues,
+): Reading | undefined =>
+  readingSchema.safeParse(valuesAt(draft, draft.position, live)).data;
+
 type Values = ReturnType<typeof valuesAt>;
 
 export const textOf = (values: Values, measure: Measure): string => {

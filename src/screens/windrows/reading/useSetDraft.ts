@@ -1,11 +1,6 @@
 import {useState} from 'react';
 import {Keyboard, Vibration} from 'react-native';
-import {
-  type Measure,
-  type Position,
-  type Reading,
-  readingSchema,
-} from '../../../../domain/log';
+import type {Measure, Position, Reading} from '../../../../domain/log';
 import {overheatedReading} from '../../../../domain/overheating';
 import {useSite} from '../../../context/AccountContext';
 import {useProbeLink} from '../../../context/ProbeContext';
@@ -18,9 +13,9 @@ import {
   keptReadings,
   movedTo,
   nextOpenPosition,
+  readingToKeep,
   refusedAt,
   type SetDraft,
-  valuesAt,
   withKept,
   withTyped,
 } from './setDraft';
@@ -58,8 +53,7 @@ export const useSetDraft = ({startsChosen, saveSet}: Options) => {
   };
 
   const keep = async () => {
-    const values = valuesAt(draft, draft.position, liveValues());
-    const reading = readingSchema.safeParse(values).data;
+    const reading = readingToKeep(draft, liveValues());
     if (!reading) {
       setDraft(refusedAt(draft, draft.position));
       return;

@@ -1,4 +1,4 @@
-import {useState, useSyncExternalStore} from 'react';
+import {useCallback, useEffect, useState, useSyncExternalStore} from 'react';
 import {createStore} from '../../../utils/store';
 
 export type GuardedButton = {disabled: boolean; onPress: () => void};
@@ -9,14 +9,20 @@ export type TapGuard = (action: () => unknown) => GuardedButton;
 const restMs = 700;
 
 /**
- * Lets a group of buttons rest after any of them is tapped. A glove often taps
- * twice, and by the second tap the same button stands for the next position or
- * windrow.
+ * Lets a group of buttons rest as the screen opens and after any of them is
+ * tapped. A glove often taps twice, and by the second tap the same spot stands
+ * for the next position or windrow.
  */
 export const useTapGuard = (): TapGuard => {
   // A store and not state: the second tap may come before the next render.
-  const [resting] = useState(() => createStore(false));
+  const [resting] = useState(() => createStore(true));
   const disabled = useSyncExternalStore(resting.subscribe, resting.getSnapshot);
+
+  const wakeAfterRest = useCallback(() => {
+    setTimeout(() => resting.set(false), restMs);
+  }, [resting]);
+
+  useEffect(wakeAfterRest, [wakeAfterRest]);
 
   return action => ({
     disabled,
@@ -28,7 +34,7 @@ export const useTapGuard = (): TapGuard => {
       try {
         await action();
       } finally {
-        setTimeout(() => resting.set(false), restMs);
+        wakeAfterRest();
       }
     },
   });
