@@ -1,3 +1,6 @@
+// Not UTC, so that a day which passes through UTC fails a test.
+process.env.TZ = 'Europe/Berlin';
+
 /** Jest runs CommonJS, so packages that ship anything else go through Babel. */
 const allPackagesBut = names => [`node_modules/(?!${names.join('|')})`];
 
@@ -54,6 +57,11 @@ module.exports = {
       ...forNode,
       displayName: 'server',
       testMatch: ['<rootDir>/server/__tests__/**/*.test.ts'],
+    },
+    {
+      ...forNode,
+      displayName: 'dev',
+      testMatch: ['<rootDir>/dev/__tests__/**/*.test.ts'],
     },
     {
       displayName: 'app',
