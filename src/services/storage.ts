@@ -11,16 +11,21 @@ export const writeStored = (key: string, value: unknown): Promise<void> =>
 export const keysUnder = async (prefix: string): Promise<string[]> =>
   (await AsyncStorage.getAllKeys()).filter(key => key.startsWith(prefix));
 
-// Older Android versions take at most 999 keys in one query.
-const keysPerRead = 500;
+// Up to Android 11, one query takes at most 999 keys.
+const keysPerQuery = 500;
+
+const inBatches = (keys: string[]): string[][] => {
+  const batches = [];
+  for (let start = 0; start < keys.length; start += keysPerQuery) {
+    batches.push(keys.slice(start, start + keysPerQuery));
+  }
+  return batches;
+};
 
 export const readUnder = async <Value>(prefix: string) => {
-  const keys = await keysUnder(prefix);
   const stored: {key: string; value: Value}[] = [];
-  for (let start = 0; start < keys.length; start += keysPerRead) {
-    const texts = await AsyncStorage.getMany(
-      keys.slice(start, start + keysPerRead),
-    );
+  for (const batch of inBatches(await keysUnder(prefix))) {
+    const texts = await AsyncStorage.getMany(batch);
     for (const [key, text] of Object.entries(texts)) {
       if (text) {
         stored.push({key, value: JSON.parse(text)});
@@ -28,4 +33,10 @@ export const readUnder = async <Value>(prefix: string) => {
     }
   }
   return stored;
+};
+
+export const removeStored = async (keys: string[]) => {
+  for (const batch of inBatches(keys)) {
+    await AsyncStorage.removeMany(batch);
+  }
 };

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type {QueryClient} from '@tanstack/react-query';
-import {keysUnder, readUnder} from '../storage';
+import {keysUnder, readUnder, removeStored} from '../storage';
 import {storedTopics, type TopicKey} from './topics';
 
 type StoredQuery = {queryKey: TopicKey; data: unknown; storedAt: number};
@@ -28,7 +28,7 @@ export const restoreQueries = async (client: QueryClient, owner: string) => {
     }
     surplusKeys.push(...ofTopic.slice(maxQueriesPerTopic).map(({key}) => key));
   }
-  await AsyncStorage.removeMany(surplusKeys);
+  await removeStored(surplusKeys);
 };
 
 /** Writes each query under a key of its own whenever its data changes, until stopped. */
@@ -60,4 +60,4 @@ export const storeQueries = (client: QueryClient, owner: string) => {
 };
 
 export const clearStoredQueries = async () =>
-  AsyncStorage.removeMany(await keysUnder(anyOwner));
+  removeStored(await keysUnder(anyOwner));
