@@ -45,7 +45,8 @@ const createNotifier = () => {
     shown,
     tap: (notice: Notice) =>
       listeners.forEach(listener => listener(notice.windrowId)),
-    askPermission: async () => true,
+    askPermission: async () => {},
+    isAllowed: async () => true,
     show: async (notice: Notice) => {
       shown.push(notice);
     },

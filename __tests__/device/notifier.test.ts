@@ -16,9 +16,27 @@ describe('showing', () => {
     ['provisional', 2, true],
   ])('reports permission that is %s', async (_, status, isAllowed) => {
     const {notifier, native} = await launch('ios');
-    native.requestPermission.mockResolvedValue({authorizationStatus: status});
+    native.getNotificationSettings.mockResolvedValue({
+      authorizationStatus: status,
+    });
 
-    expect(await notifier.askPermission()).toBe(isAllowed);
+    expect(await notifier.isAllowed()).toBe(isAllowed);
+  });
+
+  test('checks permission without a prompt', async () => {
+    const {notifier, native} = await launch('android');
+
+    await notifier.isAllowed();
+
+    expect(native.requestPermission).not.toHaveBeenCalled();
+  });
+
+  test('prompts when it asks for permission', async () => {
+    const {notifier, native} = await launch('android');
+
+    await notifier.askPermission();
+
+    expect(native.requestPermission).toHaveBeenCalled();
   });
 
   test('uses a high-importance channel on Android', async () => {

@@ -152,7 +152,7 @@ describe('the list of warnings', () => {
 describe('when notifications are not allowed', () => {
   const openWarningsWithoutNotices = async () => {
     const {phone} = await aYard();
-    phone.device.notifier.askPermission = async () => false;
+    phone.device.notifier.isAllowed = async () => false;
     phone.open();
     await openWarnings();
     await screen.findByText(/Notifications are off/);
@@ -168,7 +168,7 @@ describe('when notifications are not allowed', () => {
   it('the note goes once they are allowed there', async () => {
     const phone = await openWarningsWithoutNotices();
     await tap('Open settings');
-    phone.device.notifier.askPermission = async () => true;
+    phone.device.notifier.isAllowed = async () => true;
     phone.leaveAndReturn();
     await waitFor(() =>
       expect(screen.queryByText(/Notifications are off/)).toBeNull(),

@@ -17,8 +17,9 @@ export type Notice = {
 };
 
 export type Notifier = {
-  /** Resolves to whether notifications may be shown. */
-  askPermission: () => Promise<boolean>;
+  askPermission: () => Promise<void>;
+  /** Never prompts. */
+  isAllowed: () => Promise<boolean>;
   show: (notice: Notice) => Promise<void>;
   /** Takes down every notice that is still showing. */
   clear: () => Promise<void>;

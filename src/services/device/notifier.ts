@@ -56,7 +56,11 @@ const asPlainText = (text: string) =>
 
 export const notifier: Notifier = {
   askPermission: async () => {
-    const {authorizationStatus} = await notifee.requestPermission();
+    await notifee.requestPermission();
+  },
+
+  isAllowed: async () => {
+    const {authorizationStatus} = await notifee.getNotificationSettings();
     return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
   },
 
