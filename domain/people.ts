@@ -59,6 +59,11 @@ export const newPasswordSchema = z.object({
   name: orNull(textField(maxLength.name)),
 });
 
+/** Or else the e-mail address would stand on the newcomer's slips for good. */
+export const joiningSchema = newPasswordSchema.extend({
+  name: newPasswordSchema.shape.name.refine(Boolean, 'Enter your name'),
+});
+
 export const invitationSchema = z.object({
   id: idField(),
   email: emailField,

@@ -15,10 +15,11 @@ const anInvitationCode = async () => {
   return server.takeCode(email);
 };
 
-const openCodeScreen = async () => {
+const openCodeScreen = async ({name = 'Test user'} = {}) => {
   const {network} = await openApp();
   await tap('I have a code');
   await type('Server address', network.url);
+  await type('Your name', name);
 };
 
 const askForReset = async email => {
@@ -37,11 +38,16 @@ const enterCode = async (code, password = newPassword) => {
 
 describe('joining', () => {
   it('signs the invited person in under the name they give', async () => {
-    await openCodeScreen();
-    await type('Your name', 'Test newcomer');
+    await openCodeScreen({name: 'Test newcomer'});
     await enterCode(await anInvitationCode());
     await tap('More');
     expect(await screen.findByText('Test newcomer')).toBeVisible();
+  });
+
+  it('needs a name', async () => {
+    await openCodeScreen({name: ' '});
+    await enterCode(await anInvitationCode());
+    expect(await screen.findByText('Enter your name')).toBeVisible();
   });
 
   it('takes a code in small letters and with spaces', async () => {

@@ -1,4 +1,8 @@
-import {newPasswordSchema, passwordLength} from '../../../domain/people';
+import {
+  joiningSchema,
+  newPasswordSchema,
+  passwordLength,
+} from '../../../domain/people';
 import {Banner} from '../../components/Banner';
 import {FormScreen} from '../../components/form/FormScreen';
 import {TextField} from '../../components/form/TextField';
@@ -13,15 +17,13 @@ import {ServerAddressField} from './ServerAddressField';
 export const EnterCodeScreen = ({route}: ScreenProps<'EnterCode'>) => {
   const {serverUrl, resetFor} = route.params;
   const isReset = resetFor !== undefined;
-  const form = useCheckedForm(
-    newPasswordSchema.extend(useServerAddressShape()),
-    {
-      serverUrl,
-      code: '',
-      name: '',
-      password: '',
-    },
-  );
+  const schema = isReset ? newPasswordSchema : joiningSchema;
+  const form = useCheckedForm(schema.extend(useServerAddressShape()), {
+    serverUrl,
+    code: '',
+    name: '',
+    password: '',
+  });
   const {control} = form;
   return (
     <FormScreen
@@ -62,7 +64,7 @@ export const EnterCodeScreen = ({route}: ScreenProps<'EnterCode'>) => {
           name="name"
           label="Your name"
           icon="person"
-          hint="If you are joining. It stands on your records"
+          hint="It stands on your records and slips"
           input={{
             autoCapitalize: 'words',
             autoComplete: 'name',
