@@ -1,4 +1,5 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {FlatList} from 'react-native';
 import {
   anAdmin,
   aPlace,
@@ -123,6 +124,14 @@ describe('moving', () => {
     await tap('Move Row 2');
     await tap('Up');
     await expectListed(['Row 2', 'Row 1']);
+  });
+
+  it('keeps the moved place in sight', async () => {
+    const scroll = jest.spyOn(FlatList.prototype, 'scrollToIndex');
+    await openPlaces('Row 1', 'Row 2', 'Row 3');
+    await tap('Move Row 2');
+    await tap('Down');
+    await waitFor(() => expect(scroll.mock.lastCall?.[0].index).toBe(2));
   });
 
   it('cannot take the first place further up', async () => {

@@ -11,6 +11,7 @@ import {
 } from '../States';
 import {Caption} from '../Type';
 import {AddButton, addButtonHeight, type AddButtonProps} from './AddButton';
+import {useFollowedRow} from './useFollowedRow';
 
 /** Present on a query from `usePages`. */
 type Paging = {
@@ -28,6 +29,8 @@ type Props<Item> = {
   add?: AddButtonProps;
   /** More than one makes a grid that fills the screen's width. */
   columns?: number;
+  /** A row to keep in sight as it moves. */
+  followedIndex?: number;
 };
 
 const Footer = ({query}: {query: Fetched<unknown> & Paging}) => (
@@ -56,8 +59,10 @@ export const QueryList = <Item extends {id: string}>({
   header,
   add,
   columns = 1,
+  followedIndex,
 }: Props<Item>) => {
   const [isPulled, setPulled] = useState(false);
+  const following = useFollowedRow<Item>(followedIndex);
   const column = useColumnStyle(columns > 1 ? '100%' : undefined);
   const clearOfButton = {
     paddingBottom: column.paddingBottom + addButtonHeight + sizes.padding,
@@ -79,6 +84,7 @@ export const QueryList = <Item extends {id: string}>({
     <View style={styles.screen}>
       <FlatList
         key={columns}
+        {...following}
         data={query.data}
         keyExtractor={item => item.id}
         renderItem={({item, index}) => renderItem(item, index)}

@@ -19,6 +19,7 @@ export const PlacesScreen = ({navigation}: ScreenProps<'Places'>) => {
     <>
       <QueryList
         query={places}
+        followedIndex={moving && inUse.indexOf(moving)}
         renderItem={place => (
           <PlaceCard
             place={place}
