@@ -1,5 +1,5 @@
 import {HeaderHeightContext} from '@react-navigation/elements';
-import {type PropsWithChildren, useContext} from 'react';
+import {createContext, type PropsWithChildren, useContext, useRef} from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -37,13 +37,22 @@ export const AboveKeyboard = ({children}: PropsWithChildren) => (
   </KeyboardAvoidingView>
 );
 
-export const ScrollColumn = ({children}: PropsWithChildren) => (
-  <ScrollView
-    keyboardShouldPersistTaps="handled"
-    contentContainerStyle={useColumnStyle()}>
-    {children}
-  </ScrollView>
-);
+/** Brings the foot of the surrounding column into sight. */
+export const ScrollToEnd = createContext(() => {});
+
+export const ScrollColumn = ({children}: PropsWithChildren) => {
+  const scroller = useRef<ScrollView>(null);
+  return (
+    <ScrollView
+      ref={scroller}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={useColumnStyle()}>
+      <ScrollToEnd value={() => scroller.current?.scrollToEnd()}>
+        {children}
+      </ScrollToEnd>
+    </ScrollView>
+  );
+};
 
 export const ScrollScreen = ({children}: PropsWithChildren) => (
   <AboveKeyboard>

@@ -17,6 +17,7 @@ const ToastBanner = ({tone, text}: {tone: Tone; text?: string}) => {
 
 const config: ToastConfig = {
   success: ({text1}) => <ToastBanner tone="success" text={text1} />,
+  info: ({text1}) => <ToastBanner tone="info" text={text1} />,
   error: ({text1}) => <ToastBanner tone="error" text={text1} />,
   alarm: ({text1}) => <ToastBanner tone="alarm" text={text1} />,
 };

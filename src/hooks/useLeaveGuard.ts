@@ -1,12 +1,13 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useRef} from 'react';
 import {useConfirm} from '../context/ConfirmContext';
+import {showNote} from '../utils/toasts';
 
 /**
  * Asks before a screen with unsaved values is left, by whatever way. Gives a
  * function that runs a navigation without asking, for after a save.
  */
-export const useLeaveGuard = (hasUnsavedValues: boolean) => {
+export const useLeaveGuard = (hasUnsavedValues: boolean, isSaving = false) => {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const isSaved = useRef(false);
@@ -20,8 +21,13 @@ export const useLeaveGuard = (hasUnsavedValues: boolean) => {
       destructive: true,
     });
 
-  usePreventRemove(hasUnsavedValues, async ({data}) => {
-    if (isSaved.current || (await askToDiscard())) {
+  usePreventRemove(hasUnsavedValues || isSaving, async ({data}) => {
+    if (isSaved.current) {
+      navigation.dispatch(data.action);
+    } else if (isSaving) {
+      // It cannot be called back, and its reply would close whichever screen is then on top.
+      showNote('Still saving. Wait a moment');
+    } else if (await askToDiscard()) {
       navigation.dispatch(data.action);
     }
   });

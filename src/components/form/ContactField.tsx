@@ -16,33 +16,33 @@ import {FieldButton} from './FieldButton';
 import {FormCard} from './FormCard';
 import {type FieldProps, useField} from './useField';
 
+const contactNamed = (name: string) => ({
+  id: uuid(),
+  name,
+  addressText: '',
+  contactText: '',
+});
+
+const useContactForm = () => useCheckedForm(newContactSchema, contactNamed(''));
+
 type NewContactProps = {
   kind: ContactKind;
-  name: string;
+  form: ReturnType<typeof useContactForm>;
   onSaved: (contact: Contact) => void;
   onCancel: () => void;
 };
 
-const NewContactForm = ({kind, name, ...actions}: NewContactProps) => {
-  const form = useCheckedForm(newContactSchema, {
-    id: uuid(),
-    name,
-    addressText: '',
-    contactText: '',
-  });
-  return (
-    <ScrollColumn>
-      <FormCard
-        {...actions}
-        form={form}
-        title={`New ${kind}`}
-        save={useAddContact(kind)}
-        saveLabel={`Add ${kind}`}>
-        <ContactDetailFields control={form.control} />
-      </FormCard>
-    </ScrollColumn>
-  );
-};
+const NewContactForm = ({kind, ...card}: NewContactProps) => (
+  <ScrollColumn>
+    <FormCard
+      {...card}
+      title={`New ${kind}`}
+      save={useAddContact(kind)}
+      saveLabel={`Add ${kind}`}>
+      <ContactDetailFields control={card.form.control} />
+    </FormCard>
+  </ScrollColumn>
+);
 
 /** Holds a supplier's or customer's id. A new one can be added without leaving the form. */
 export const ContactField = <Typed extends FieldValues, Clean>(
@@ -52,16 +52,19 @@ export const ContactField = <Typed extends FieldValues, Clean>(
   const {value, error, onChange} = useField(props);
   const picked = useContacts(kind).data?.find(contact => contact.id === value);
   const [isOpen, setOpen] = useState(false);
-  const [newName, setNewName] = useState<string | null>(null);
+  const [isAdding, setAdding] = useState(false);
+  // Held here, so that closing the sheet loses nothing that was typed.
+  const form = useContactForm();
 
-  const close = () => {
-    setOpen(false);
-    setNewName(null);
+  const startAdding = (name: string) => {
+    form.reset(contactNamed(name));
+    setAdding(true);
   };
 
   const pick = (contact: Contact) => {
     onChange(contact.id);
-    close();
+    setOpen(false);
+    setAdding(false);
   };
 
   return (
@@ -74,16 +77,16 @@ export const ContactField = <Typed extends FieldValues, Clean>(
         onPress={() => setOpen(true)}
       />
       {isOpen && (
-        <Sheet title={label} onClose={close}>
-          {newName === null ? (
-            <ContactList kind={kind} onPick={pick} onAdd={setNewName} />
-          ) : (
+        <Sheet title={label} onClose={() => setOpen(false)}>
+          {isAdding ? (
             <NewContactForm
               kind={kind}
-              name={newName}
+              form={form}
               onSaved={pick}
-              onCancel={() => setNewName(null)}
+              onCancel={() => setAdding(false)}
             />
+          ) : (
+            <ContactList kind={kind} onPick={pick} onAdd={startAdding} />
           )}
         </Sheet>
       )}

@@ -9,9 +9,9 @@ import {type Question, useConfirm} from '../../context/ConfirmContext';
 import {Refused} from '../../services/backend/failures';
 import {messageOf} from '../../utils/messageOf';
 import {ActionButton, OnlineButton} from '../ActionButton';
-import {Banner} from '../Banner';
 import {Columns} from '../Row';
 import {Section} from '../Section';
+import {FormProblem} from './FormProblem';
 import {ShownFields, SubmitForm} from './useField';
 
 export type FormCardProps<
@@ -77,10 +77,7 @@ export const FormCard = <Typed extends FieldValues, Clean, Result>({
         <ShownFields value={shownFields}>{children}</ShownFields>
       </SubmitForm>
       {Object.keys(errors).length > 0 && (
-        <Banner
-          tone="error"
-          text={errors.root?.message ?? 'Check the marked fields'}
-        />
+        <FormProblem failure={errors.root?.message} />
       )}
       <Columns>
         {onCancel && (

@@ -22,8 +22,8 @@ export const FormScreen = <Typed extends FieldValues, Clean, Result>({
   ...card
 }: Props<Typed, Clean, Result>) => {
   const navigation = useNavigation();
-  const {isDirty} = useFormState({control: card.form.control});
-  const withoutAsking = useLeaveGuard(isDirty);
+  const {isDirty, isSubmitting} = useFormState({control: card.form.control});
+  const withoutAsking = useLeaveGuard(isDirty, isSubmitting);
   const leave = onSaved ?? (() => navigation.goBack());
   return (
     <ScrollScreen>
