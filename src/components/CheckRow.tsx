@@ -15,6 +15,7 @@ export const CheckRow = ({label, detail, checked, onChange}: Props) => (
   <Touch
     role="checkbox"
     aria-label={label}
+    accessibilityHint={detail}
     aria-checked={checked}
     onPress={() => onChange(!checked)}>
     <Row>

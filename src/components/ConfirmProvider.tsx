@@ -35,11 +35,11 @@ const ConfirmDialog = ({question}: {question: OpenQuestion}) => {
       <ScrollView
         style={styles.scroller}
         contentContainerStyle={styles.content}>
+        <Body>{message}</Body>
+        {caution !== undefined && <Banner tone="caution" text={caution} />}
         {facts.map(([label, value]) => (
           <Fact key={label} label={label} value={value} />
         ))}
-        {caution !== undefined && <Banner tone="caution" text={caution} />}
-        <Body>{message}</Body>
       </ScrollView>
       <Columns>
         <ActionButton

@@ -1,7 +1,8 @@
 import {StyleSheet, View} from 'react-native';
+import {sizes} from '../theme/sizes';
 import {usePalette} from '../theme/usePalette';
 import {Touch} from './Touch';
-import {Body} from './Type';
+import {Body, Detail} from './Type';
 
 export type Options<Value extends string> = {
   values: readonly Value[];
@@ -23,6 +24,7 @@ export const Segments = <Value extends string>({
   onChange,
 }: Props<Value>) => {
   const palette = usePalette();
+  const Label = values.length > 3 ? Detail : Body;
   return (
     <View
       role="radiogroup"
@@ -38,9 +40,13 @@ export const Segments = <Value extends string>({
             styles.segment,
             option === value && {backgroundColor: palette.primary},
           ]}>
-          <Body bold centred colour={option === value ? 'onFill' : 'text'}>
+          <Label
+            bold
+            centred
+            maxFontSizeMultiplier={sizes.maxTightTextScale}
+            colour={option === value ? 'onFill' : 'text'}>
             {labels[option]}
-          </Body>
+          </Label>
         </Touch>
       ))}
     </View>
@@ -49,5 +55,5 @@ export const Segments = <Value extends string>({
 
 const styles = StyleSheet.create({
   group: {flexDirection: 'row', borderRadius: 8},
-  segment: {flexGrow: 1, flexShrink: 1, borderRadius: 8, paddingHorizontal: 6},
+  segment: {flex: 1, borderRadius: 8, paddingHorizontal: 4},
 });

@@ -1,5 +1,6 @@
 import {StyleSheet} from 'react-native';
 import {type Tone, tones} from '../theme/palettes';
+import {sizes} from '../theme/sizes';
 import {usePalette} from '../theme/usePalette';
 import {Glyph, type GlyphName} from './Glyph';
 import {Row} from './Row';
@@ -13,7 +14,10 @@ export const Tag = ({text, tone = 'neutral', icon}: Props) => {
   return (
     <Row style={[styles.tag, {backgroundColor: usePalette()[ground]}]}>
       {icon && <Glyph name={icon} colour={ink} size={14} />}
-      <Caption bold colour={ink}>
+      <Caption
+        bold
+        colour={ink}
+        maxFontSizeMultiplier={sizes.maxTightTextScale}>
         {text}
       </Caption>
     </Row>

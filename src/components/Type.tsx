@@ -1,5 +1,6 @@
 import {StyleSheet, Text, type TextProps, type TextStyle} from 'react-native';
 import type {ColourName} from '../theme/palettes';
+import {sizes} from '../theme/sizes';
 import {usePalette} from '../theme/usePalette';
 
 type TypeProps = TextProps & {
@@ -25,6 +26,9 @@ const typeIn =
     const color = usePalette()[colour];
     return (
       <Text
+        maxFontSizeMultiplier={sizes.maxTextScale}
+        // React Native reads `aria-live` on a View, but not on a Text.
+        accessibilityLiveRegion={textProps['aria-live'] && 'polite'}
         {...textProps}
         style={[
           styles.wrapping,

@@ -26,6 +26,7 @@ const themeFor = (mode: ThemeMode, palette: Palette) =>
     components: {
       Button: ({type = 'solid'}) => ({
         radius: 8,
+        titleProps: {maxFontSizeMultiplier: sizes.maxTightTextScale},
         buttonStyle: {
           minHeight: sizes.target,
           gap: 6,
@@ -54,12 +55,16 @@ const themeFor = (mode: ThemeMode, palette: Palette) =>
       },
       Input: {
         renderErrorMessage: false,
+        maxFontSizeMultiplier: sizes.maxTextScale,
         containerStyle: {paddingHorizontal: 0},
         inputStyle: {minHeight: sizes.target, minWidth: 0},
         leftIconContainerStyle: {paddingRight: sizes.gap},
+        rightIconContainerStyle: {height: 'auto', marginVertical: 0},
       },
       Overlay: {
-        animationType: 'fade',
+        // iOS drops a dialog that opens while the last one is still fading out.
+        animationType: 'none',
+        pressableProps: {accessible: false, focusable: false},
         supportedOrientations: ['portrait', 'landscape'],
         overlayStyle: {
           backgroundColor: palette.dialog,

@@ -30,6 +30,7 @@ export const FieldButton = ({
       <Touch
         aria-label={label}
         aria-valuetext={text ?? placeholder}
+        accessibilityHint={error}
         onPress={() => {
           Keyboard.dismiss();
           onPress();

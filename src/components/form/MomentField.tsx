@@ -3,7 +3,7 @@ import {min} from 'date-fns/min';
 import {parseISO} from 'date-fns/parseISO';
 import {set} from 'date-fns/set';
 import type {FieldValues} from 'react-hook-form';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {dayLabel} from '../../../domain/days';
 import {sizes} from '../../theme/sizes';
 import {dayOnPhone, timeLabel} from '../../utils/phoneTime';
@@ -32,11 +32,12 @@ export const MomentField = <Typed extends FieldValues, Clean>(
 ) => {
   const {label, hint, icon = 'event'} = props;
   const {value, error, onChange} = useField(props);
+  const {fontScale} = useWindowDimensions();
   const moment = parseISO(value);
   return (
     <FieldFrame hint={hint} error={error}>
       <View style={styles.pair}>
-        <View style={styles.day}>
+        <View style={[styles.day, {flexBasis: widths.day * fontScale}]}>
           <DateButton
             label={label}
             icon={icon}
@@ -48,7 +49,7 @@ export const MomentField = <Typed extends FieldValues, Clean>(
             onPick={day => onChange(withDayOf(day, moment).toISOString())}
           />
         </View>
-        <View style={styles.time}>
+        <View style={[styles.time, {flexBasis: widths.time * fontScale}]}>
           <DateButton
             label="Time"
             icon="schedule"
@@ -63,6 +64,8 @@ export const MomentField = <Typed extends FieldValues, Clean>(
   );
 };
 
+const widths = {day: 172, time: 120};
+
 const styles = StyleSheet.create({
   pair: {
     flexDirection: 'row',
@@ -71,6 +74,6 @@ const styles = StyleSheet.create({
     // Takes back the two buttons' own margin, since the frame adds one.
     marginBottom: -6,
   },
-  day: {flexGrow: 3, minWidth: 172},
-  time: {flexGrow: 2, minWidth: 120},
+  day: {flexGrow: 3, flexShrink: 1},
+  time: {flexGrow: 2},
 });

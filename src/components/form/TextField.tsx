@@ -32,6 +32,9 @@ export const TextField = <Typed extends FieldValues, Clean>(
         {...input}
         ref={ref}
         aria-label={label}
+        accessibilityHint={error}
+        // iOS lifts a field of several lines over the keyboard only if it cannot scroll itself.
+        scrollEnabled={false}
         value={String(value ?? '')}
         onChangeText={text => {
           onChange(text);

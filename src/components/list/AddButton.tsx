@@ -22,6 +22,7 @@ export const AddButton = ({label, onPress}: AddButtonProps) => {
     <View style={[styles.corner, {right, bottom}]}>
       <Touch
         aria-label={label}
+        accessibilityHint={isOnline ? undefined : 'Needs connection'}
         disabled={!isOnline}
         onPress={onPress}
         style={[styles.button, {backgroundColor: isOnline ? primary : border}]}>
