@@ -35,7 +35,8 @@ const DeclarationForm = ({batch}: {batch: Batch}) => {
   const declare = useDeclare();
   const saveDraft = useSaveDraft();
   const {form, checkAsDraft} = useDeclarationForm(batch);
-  const withoutAsking = useLeaveGuard(form.formState.isDirty);
+  const {isDirty, isSubmitting} = form.formState;
+  const withoutAsking = useLeaveGuard(isDirty, isSubmitting);
 
   const leaveWith = (message: string) => {
     showDone(message);
