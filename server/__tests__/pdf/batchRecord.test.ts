@@ -17,6 +17,9 @@ import {
 const textOf = async changes =>
   pdfText(await renderBatchRecord(aRecord(changes)));
 
+const aDraft = () =>
+  aBatch({status: 'draft', declaredAt: null, declaredByName: null});
+
 describe('the record of a declared batch', () => {
   let text;
   beforeAll(async () => {
@@ -77,13 +80,19 @@ describe('a batch record', () => {
     expect(await textOf({batch})).not.toContain('The records meet');
   });
 
+  it('dates the hygiene result by the declaration, in the summary and in the chapter', async () => {
+    const asOf = /Counted on 6 Apr 2027, 10:00, when the batch was declared/g;
+    expect((await textOf()).match(asOf)).toHaveLength(2);
+  });
+
+  it('dates the hygiene result of a draft by the report', async () => {
+    expect(await textOf({batch: aDraft()})).toContain(
+      'Counted on 3 May 2027, 12:00, when this report was made',
+    );
+  });
+
   it('says that a draft is not declared', async () => {
-    const batch = aBatch({
-      status: 'draft',
-      declaredAt: null,
-      declaredByName: null,
-    });
-    expect(await textOf({batch})).toContain('Not declared yet');
+    expect(await textOf({batch: aDraft()})).toContain('Not declared yet');
   });
 
   it('says so when a windrow has no readings', async () => {

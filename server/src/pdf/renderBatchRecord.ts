@@ -20,7 +20,7 @@ export const renderBatchRecord = async (
   };
   return writePdf(identity, [
     ...overview(record),
-    ...hygieneResults(batch),
+    ...hygieneResults(record),
     declaration(batch, site.timeZone),
     ...analysisTable(batch.analysis),
     ...onNewPage(intakeTable(record.lots)),

@@ -18,6 +18,7 @@ import {section} from '../parts/section';
 import {table} from '../parts/table';
 import {timeLabel} from '../parts/timeLabel';
 import type {BatchRecord} from '../snapshots';
+import {countedAsOf} from './countedAsOf';
 
 export const overview = (record: BatchRecord): FlowItem[] => {
   const {site, batch, lots} = record;
@@ -47,10 +48,10 @@ export const overview = (record: BatchRecord): FlowItem[] => {
   ];
 };
 
-export const hygieneResults = (batch: Batch): FlowItem[] =>
-  table({
+export const hygieneResults = (record: BatchRecord): FlowItem[] => [
+  ...table({
     title: 'Hygiene',
-    items: batch.windrows,
+    items: record.batch.windrows,
     columns: [
       {
         title: 'Windrow',
@@ -67,7 +68,9 @@ export const hygieneResults = (batch: Batch): FlowItem[] =>
         emphasis: ({hygiene}) => (hygiene.met ? {} : styles.alertCell),
       },
     ],
-  });
+  }),
+  {part: countedAsOf(record), spaceAbove: 5, keepWithPrevious: true},
+];
 
 export const declaration = (batch: Batch, timeZone: string): FlowItem => {
   const {declaredAt, declaredByName} = batch;

@@ -16,6 +16,7 @@ import {styles} from '../layout/theme';
 import {fact, factRow, labelled} from '../parts/facts';
 import {onNewPage, section} from '../parts/section';
 import type {BatchRecord} from '../snapshots';
+import {countedAsOf} from './countedAsOf';
 import {logTable} from './logTable';
 import {compositionTable} from './movements';
 
@@ -35,7 +36,7 @@ const chapterHead = (source: SourceWindrow): FlowItem => ({
   startsPage: true,
 });
 
-const hygieneResult = (hygiene: Hygiene) => {
+const hygieneResult = (hygiene: Hygiene, record: BatchRecord) => {
   const {met, profile, lastRunEnd} = hygiene;
   const result = stack([
     text(verdictLabel(met), met ? styles.strong : styles.alert),
@@ -47,13 +48,16 @@ const hygieneResult = (hygiene: Hygiene) => {
       fact(['Profile', profileLabel(profile)]),
       labelled('Result', result),
     ),
+    countedAsOf(record),
   ]);
 };
 
 export const windrowChapter = (
   {windrow, log}: BatchRecord['windrows'][number],
-  {batch, lots, site: {timeZone}}: BatchRecord,
+  record: BatchRecord,
 ): FlowItem[] => {
+  const {batch, lots} = record;
+  const {timeZone} = record.site;
   // The batch holds the hygiene result as its declaration froze it.
   const source = batch.windrows.find(({id}) => id === windrow.id);
   if (!source) {
@@ -61,7 +65,7 @@ export const windrowChapter = (
   }
   return [
     chapterHead(source),
-    hygieneResult(source.hygiene),
+    hygieneResult(source.hygiene, record),
     section('Temperature', [temperatureChart(source, log, timeZone)]),
     ...compositionTable(windrow.lines, lots),
     ...onNewPage(logTable(windrow.name, log, timeZone)),
