@@ -78,12 +78,11 @@ const searchByWords = (words: string): WasteKey[] => {
   return (exact.length > 0 ? exact : nearMatches(words)).map(({item}) => item);
 };
 
-/** Finds keys by their first digits or by words, best first. Empty text gives them all. */
+/** Finds keys by their first digits, by words or by both, best first. Empty text gives them all. */
 export const searchWasteKeys = (typed: string): WasteKey[] => {
-  const digits = withoutKeyMarks(typed);
-  if (/^\d*$/.test(digits)) {
-    return likeliestFirst.filter(({key}) => key.startsWith(digits));
-  }
+  const digits = typed.replace(/\D/g, '');
   // Each word is a pass over the catalogue: a pasted page would freeze the phone.
-  return searchByWords(typed.slice(0, maxLength.name));
+  const words = typed.replace(/\d/g, ' ').slice(0, maxLength.name);
+  const found = withoutKeyMarks(words) ? searchByWords(words) : likeliestFirst;
+  return found.filter(({key}) => key.startsWith(digits));
 };

@@ -104,3 +104,16 @@ describe('by words', () => {
     expect(keysFor(typed)).toEqual([]);
   });
 });
+
+describe('by digits and words', () => {
+  it.each(['20 01 food', 'food 2001', '20.01, Food'])(
+    'answers %j with 200108 first',
+    typed => {
+      expect(keysFor(typed)[0]).toBe('200108');
+    },
+  );
+
+  it('leaves out the keys that start otherwise', () => {
+    expect(keysFor('20 wood')).not.toContain('030101');
+  });
+});
