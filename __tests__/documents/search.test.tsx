@@ -39,17 +39,34 @@ it('marks a voided document', async () => {
   expect(await screen.findByText('Void')).toBeVisible();
 });
 
-it('fetches the page after the newest', async () => {
-  const {admin, lot} = await aSiteWithIntake();
-  await Promise.all(
-    times(100, () => anIntake(admin, {supplierId: lot.supplierId})),
-  );
-  const {next} = await ok(admin.get('/documents'));
-  const {network} = await openArchive(admin);
-  await tap('Show more');
-  await waitFor(() =>
-    expect(network.requests).toContain(`GET /documents?cursor=${next}`),
-  );
+describe('an archive of two pages', () => {
+  const scrollToSecondPage = async () => {
+    const {admin, lot} = await aSiteWithIntake();
+    const anotherIntake = () => anIntake(admin, {supplierId: lot.supplierId});
+    await Promise.all(times(100, anotherIntake));
+    const {next} = await ok(admin.get('/documents'));
+    const phone = await openArchive(admin);
+    await tap('Show more');
+    await waitFor(() =>
+      expect(screen.queryAllByLabelText('Show more').length).toBe(0),
+    );
+    return {phone, anotherIntake, secondPage: `GET /documents?cursor=${next}`};
+  };
+
+  it('fetches the page after the newest', async () => {
+    const {phone, secondPage} = await scrollToSecondPage();
+    expect(phone.network.requests).toContain(secondPage);
+  });
+
+  it('gains a new document without fetching the older page again', async () => {
+    const {phone, anotherIntake, secondPage} = await scrollToSecondPage();
+    const {document} = await anotherIntake();
+    phone.leaveAndReturn();
+    await screen.findByText(document.number);
+    expect(
+      phone.network.requests.filter(line => line === secondPage),
+    ).toHaveLength(1);
+  });
 });
 
 it('shows the whole archive again once the phone is back online', async () => {

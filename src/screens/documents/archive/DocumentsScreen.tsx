@@ -4,7 +4,8 @@ import {QueryList} from '../../../components/list/QueryList';
 import {SearchBox} from '../../../components/list/SearchBox';
 import {AboveKeyboard} from '../../../components/ScrollScreen';
 import type {EmptyStateProps} from '../../../components/States';
-import {isFiltering, useDocuments, useIsVoid} from '../../../hooks/documents';
+import {isFiltering, useArchive} from '../../../hooks/archive';
+import {useIsVoid} from '../../../hooks/documents';
 import {useSettled} from '../../../hooks/useSettled';
 import type {ScreenProps} from '../../../types/routes';
 import {DocumentCard} from '../DocumentCard';
@@ -30,7 +31,7 @@ export const DocumentsScreen = ({navigation}: ScreenProps<'Documents'>) => {
     to: null,
   });
   const filter = {...typeAndDays, q: useSettled(searched.trim()) || null};
-  const documents = useDocuments(filter);
+  const documents = useArchive(filter);
   const isVoid = useIsVoid();
   const isWholeArchive = !isFiltering(filter) && !documents.isFromPhone;
   const open = useCallback(
