@@ -1,5 +1,8 @@
 import {screen, waitFor} from '@testing-library/react-native';
-import {voidDocument} from '../../server/__tests__/support/builders';
+import {
+  aCorrection,
+  voidDocument,
+} from '../../server/__tests__/support/builders';
 import {tap, type} from '../support/hands';
 import {
   aSiteWithDelivery,
@@ -125,4 +128,32 @@ it('keeps a document void when an older reply says that it is not', async () => 
   phone.restart();
   await goToDocument(slip);
   expect(await shownText(phone)).toContain('VOID');
+});
+
+it.each([
+  ['Share', 'shared'],
+  ['Print', 'printed'],
+])(
+  'refuses %s for a slip that was voided while it lay open',
+  async (button, handedOver) => {
+    const {slip, phone} = await voidKeptSlipOf(aSiteWithIntake());
+    await tap(button);
+    await screen.findByText(new RegExp(`${slip.number} has been voided`));
+    expect(phone.device.sharing[handedOver]).toEqual([]);
+  },
+);
+
+it('shares a kept copy offline', async () => {
+  const {phone, slip} = await keepSlipOf(aSiteWithIntake());
+  phone.goOffline();
+  await tap('Share');
+  expect(await sharedNames(phone)).toEqual([`${slip.number}.pdf`]);
+});
+
+it('replaces a kept copy when the raw store shows a colleague’s correction', async () => {
+  const {admin, lot, phone, slip} = await keepSlipOf(aSiteWithIntake());
+  await aCorrection(admin, lot);
+  phone.restart();
+  await tap('Raw store');
+  await expectKept(phone, [markedCopyOf(slip)]);
 });

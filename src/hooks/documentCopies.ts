@@ -1,10 +1,15 @@
 import {useQuery, useQueryClient} from '@tanstack/react-query';
 import {useEffect, useMemo} from 'react';
-import type {DocumentDetail} from '../../domain/documents';
-import {useBackend} from '../context/ConnectionContext';
+import type {DocumentDetail, IssuedDocument} from '../../domain/documents';
+import {useBackend, useOnline} from '../context/ConnectionContext';
 import {useDevice} from '../context/DeviceContext';
 import {documentCopies} from '../services/documents/copies';
-import {noteNews, withCompanion} from '../services/documents/knownDocuments';
+import {
+  doubtfulSlipIds,
+  noteNews,
+  voidedIdsIn,
+  withCompanion,
+} from '../services/documents/knownDocuments';
 import {useIsVoid} from './documents';
 
 const useCopies = () => {
@@ -19,18 +24,22 @@ const useCopies = () => {
 
 /** Keeps the phone's documents in step with the server's replies. Call it once, above the screens. */
 export const useDocumentNews = () => {
-  const {documentNews} = useBackend();
+  const {documentNews, documents} = useBackend();
   const client = useQueryClient();
   const copies = useCopies();
   useEffect(
     () =>
       documentNews.subscribe(() => {
-        for (const id of noteNews(client, documentNews.getSnapshot())) {
-          // If this fails, the marked copy is fetched when the document is next opened.
+        const news = documentNews.getSnapshot();
+        // What fails here is made up for when the document is next opened.
+        for (const id of noteNews(client, news)) {
           copies.replaceVoided(id).catch(() => {});
         }
+        for (const id of doubtfulSlipIds(client, news)) {
+          documents.get(id).catch(() => {});
+        }
       }),
-    [documentNews, client, copies],
+    [documentNews, documents, client, copies],
   );
 };
 
@@ -50,5 +59,22 @@ export const useDocumentFiles = (document: DocumentDetail) => {
     own: {data: data?.[ids.indexOf(document.id)], error, refetch},
     all: data,
     downloadAgain: () => copies.download(document.id, areVoid),
+  };
+};
+
+/** A colleague may void a document while it lies open here. Without an answer, what the phone knows must do. */
+export const useVoidCheck = (document: IssuedDocument) => {
+  const backend = useBackend();
+  const client = useQueryClient();
+  const isOnline = useOnline();
+  const isVoid = useIsVoid();
+  return async () => {
+    if (isVoid(document) || !isOnline) {
+      return;
+    }
+    await backend.documents.get(document.id).catch(() => {});
+    if (voidedIdsIn(client).includes(document.id)) {
+      throw new Error(`${document.number} has been voided`);
+    }
   };
 };

@@ -1,6 +1,6 @@
 import type {Delivery, IssuedDelivery} from '../../../domain/deliveries';
 import type {DocumentDetail, IssuedDocument} from '../../../domain/documents';
-import type {LotTrace, RecordedIntake} from '../../../domain/lots';
+import type {LotTrace, RawLot, RecordedIntake} from '../../../domain/lots';
 import type {Page} from '../../../domain/replies';
 import {createStore, type Store} from '../../utils/store';
 import type {Client} from './client';
@@ -14,6 +14,8 @@ export type DocumentNews = {
   issued?: IssuedDocument[];
   opened?: DocumentDetail;
   voidedIds?: string[];
+  /** Each names its latest slip. */
+  lots?: RawLot[];
 };
 
 const voidedIdsOf = ({voided, slipDocId, sheetDocId}: Delivery) =>
@@ -25,8 +27,12 @@ const newsIn = {
   }),
   detail: (opened: DocumentDetail) => ({opened}),
   intake: ({document}: RecordedIntake) => ({issued: [document]}),
-  lot: ({voided, slipDocId, deliveries}: LotTrace) => ({
-    voidedIds: voided ? [slipDocId] : deliveries.flatMap(voidedIdsOf),
+  lots: (lots: RawLot[]) => ({lots}),
+  lot: (lot: LotTrace) => ({
+    lots: [lot],
+    voidedIds: lot.voided
+      ? [lot.slipDocId]
+      : lot.deliveries.flatMap(voidedIdsOf),
   }),
   newDelivery: ({documents}: IssuedDelivery) => ({issued: documents}),
   delivery: (delivery: Delivery) => ({voidedIds: voidedIdsOf(delivery)}),
@@ -58,6 +64,7 @@ export const callsWithDocumentNews = (client: Client) => {
     documentNews,
     lots: {
       ...lots,
+      list: telling(lots.list, newsIn.lots),
       get: telling(lots.get, newsIn.lot),
       record: telling(lots.record, newsIn.intake),
       correct: telling(lots.correct, newsIn.intake),

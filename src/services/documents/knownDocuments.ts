@@ -62,3 +62,15 @@ export const noteNews = (client: QueryClient, news: DocumentNews): string[] => {
   client.setQueryData(['voidedIds'], [...knownIds, ...newIds]);
   return newIds;
 };
+
+/** Slips that their lot no longer names. Either a colleague corrected them, or the reply is a late one. */
+export const doubtfulSlipIds = (
+  client: QueryClient,
+  {lots = []}: DocumentNews,
+): string[] =>
+  detailsIn(client)
+    .filter(slip =>
+      lots.some(lot => lot.id === slip.lotId && lot.slipDocId !== slip.id),
+    )
+    .map(slip => slip.id)
+    .filter(id => !voidedIdsIn(client).includes(id));

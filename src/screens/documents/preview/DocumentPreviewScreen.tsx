@@ -12,7 +12,7 @@ import {
   NotLoaded,
 } from '../../../components/States';
 import {useMay} from '../../../context/AccountContext';
-import {useDocumentFiles} from '../../../hooks/documentCopies';
+import {useDocumentFiles, useVoidCheck} from '../../../hooks/documentCopies';
 import {useDocument, useIsVoid} from '../../../hooks/documents';
 import {useShareAction} from '../../../hooks/fileActions';
 import type {ScreenProps} from '../../../types/routes';
@@ -56,7 +56,7 @@ const Preview = ({
   const {justIssued = false} = route.params;
   const {number, type, deliveryId, replaces} = document;
   const files = useDocumentFiles(document);
-  const share = useShareAction(files.all);
+  const share = useShareAction(files.all, useVoidCheck(document));
   const isVoid = useIsVoid();
   const mayDeliver = useMay('issueDelivery');
 

@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import type {DocumentDetail} from '../../../../domain/documents';
 import {useMay} from '../../../context/AccountContext';
 import {useDelivery} from '../../../hooks/deliveries';
+import {useVoidCheck} from '../../../hooks/documentCopies';
 import {useIsVoid} from '../../../hooks/documents';
 import {usePrintAction} from '../../../hooks/fileActions';
 import {useStack} from '../../../hooks/useStack';
@@ -28,7 +29,7 @@ type Props = {document: DocumentDetail; file: ShelvedFile | undefined};
 export const DocumentTools = ({document, file}: Props) => {
   const {id: documentId, lotId, deliveryId} = document;
   const navigation = useStack();
-  const print = usePrintAction(file);
+  const print = usePrintAction(file, useVoidCheck(document));
   const isVoid = useIsVoid();
   const mayVoid = useMay('voidDocument') && !isVoid(document);
   return (
