@@ -84,6 +84,10 @@ export const closingSchema = z.object({
 const grainField = textField(maxLength.label, 'Enter the grain size');
 const classField = textField(maxLength.label, 'Enter the quality class');
 
+/** People type "0–15" as well as "0–15 mm" or "fine". */
+export const grainLabel = (grainMm: string): string =>
+  /\p{L}/u.test(grainMm) ? grainMm : `${grainMm} mm`;
+
 /** A draft is saved whole; what is left out is empty. */
 export const batchDraftSchema = z.object({
   grainMm: orNull(grainField),

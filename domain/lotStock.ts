@@ -1,6 +1,7 @@
 import {correctionSchema, type Intake, receivedQtyOf} from './intakes';
 import type {RawLot} from './lots';
-import {exactDifference, quantityLabel} from './quantities';
+import {exactDifference, quantityLabel, shortStockLabel} from './quantities';
+import type {RefusalBody} from './replies';
 import {newWindrowSchema, takenFromLot} from './windrows';
 
 type LotStock = Pick<RawLot, 'unit' | 'receivedQty' | 'remainingQty'>;
@@ -12,23 +13,36 @@ export const usedQtyOf = (lot: LotStock): number =>
 export const remainingAfter = (correction: Intake, lot: LotStock): number =>
   exactDifference(receivedQtyOf(correction), usedQtyOf(lot));
 
-/** A correction that leaves the windrows what they took from this lot. */
+/** A correction must leave the windrows what they took from its lot. */
+export const correctionConflict = (
+  correction: Intake,
+  lot: LotStock,
+): Required<RefusalBody> | null => {
+  const used = usedQtyOf(lot);
+  if (used > 0 && correction.unit !== lot.unit) {
+    return {
+      code: 'unitInUse',
+      field: 'unit',
+      message:
+        'Some of this lot is already in windrows, so its unit cannot change',
+    };
+  }
+  if (used > 0 && remainingAfter(correction, lot) < 0) {
+    return {
+      code: 'lessThanUsed',
+      field: correction.unit === 't' ? 'grossT' : 'volumeM3',
+      message: `${quantityLabel(used, lot.unit)} of this lot is already in windrows, so the quantity cannot be less`,
+    };
+  }
+  return null;
+};
+
 export const correctionSchemaFor = (lot: LotStock) =>
   correctionSchema.superRefine((correction, context) => {
-    const used = usedQtyOf(lot);
-    if (used > 0 && correction.unit !== lot.unit) {
-      context.addIssue({
-        code: 'custom',
-        path: ['unit'],
-        message:
-          'Some of this lot is already in windrows, so its unit cannot change',
-      });
-    } else if (used > 0 && remainingAfter(correction, lot) < 0) {
-      context.addIssue({
-        code: 'custom',
-        path: [correction.unit === 't' ? 'grossT' : 'volumeM3'],
-        message: `${quantityLabel(used, lot.unit)} of this lot is already in windrows, so the quantity cannot be less`,
-      });
+    const conflict = correctionConflict(correction, lot);
+    if (conflict) {
+      const {field, message} = conflict;
+      context.addIssue({code: 'custom', path: [field], message});
     }
   });
 
@@ -41,7 +55,10 @@ export const windrowSchemaFor = (lots: RawLot[]) =>
         context.addIssue({
           code: 'custom',
           path: ['lines', index, 'qty'],
-          message: `Not enough stock: the lot has ${quantityLabel(lot.remainingQty, lot.unit)} left`,
+          message: shortStockLabel(
+            'the lot',
+            quantityLabel(lot.remainingQty, lot.unit),
+          ),
         });
       }
     }

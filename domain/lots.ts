@@ -1,6 +1,7 @@
 import type {Delivery} from './deliveries';
 import type {IssuedDocument} from './documents';
 import type {Day} from './fields';
+import {type Intake, plateKey, receivedQtyOf} from './intakes';
 import type {Unit} from './quantities';
 import type {Stage} from './windrows';
 
@@ -50,3 +51,13 @@ export type IntakeHints = {
   /** The last lot that came in under the plate that was asked about. */
   lastLoad: RawLot | null;
 };
+
+/** Whether an intake may be a load that is already recorded. A missing plate rules nothing out. */
+export const repeatsLot = (intake: Intake, lot: RawLot): boolean =>
+  intake.supplierId === lot.supplierId &&
+  intake.receivedAt === lot.receivedAt &&
+  intake.unit === lot.unit &&
+  receivedQtyOf(intake) === lot.receivedQty &&
+  (!intake.plate ||
+    !lot.plate ||
+    plateKey(intake.plate) === plateKey(lot.plate));

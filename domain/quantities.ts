@@ -35,6 +35,9 @@ export const decimalLabel = (value: number): string =>
 export const quantityLabel = (qty: number, unit: Unit): string =>
   `${decimalLabel(qty)} ${unitLabels[unit]}`;
 
+export const shortStockLabel = (source: string, left: string): string =>
+  `Not enough stock: ${source} has ${left} left`;
+
 /** 1 day, 2 days */
 export const countLabel = (
   count: number,

@@ -19,6 +19,15 @@ export const wasteGroupName = (key: string): string =>
 export const wasteKeyLabel = ({key, hazardous}: WasteKey): string =>
   `${key.slice(0, 2)} ${key.slice(2, 4)} ${key.slice(4)}${hazardous ? '*' : ''}`;
 
+// A record may hold a key that another release's catalogue lacks.
+
+export const keyNumber = (key: string): string => {
+  const entry = findWasteKey(key);
+  return entry ? wasteKeyLabel(entry) : key;
+};
+
+export const keyName = (key: string): string => findWasteKey(key)?.name ?? key;
+
 /** Drops what people type between and after a key's digits. */
 export const withoutKeyMarks = (typed: string): string =>
   typed.replace(/[\s.*-]/g, '');

@@ -9,6 +9,7 @@ import {
   anAdmin,
 } from '../../server/__tests__/support/builders';
 import {itemsAt} from '../../server/__tests__/support/caller';
+import {today} from '../../src/utils/phoneTime';
 import {goToArchive, shownText} from '../documents/archive';
 import {pick, tap, type} from '../support/hands';
 import {server} from '../support/server';
@@ -73,6 +74,48 @@ it.each([
   },
 );
 
+describe('after a lost reply', () => {
+  const anUnansweredDelivery = async () => {
+    const {admin, phone} = await startDelivery();
+    phone.network.loseReply('POST /deliveries');
+    await deliver('5');
+    await screen.findByText(/The server did not answer/);
+    return {admin, phone};
+  };
+
+  it('a new delivery leads to the slip that was issued', async () => {
+    const {phone} = await anUnansweredDelivery();
+    phone.restart();
+    await tap('Compost store');
+    await tap('New delivery');
+    await tap('Open slip');
+    expect(await shownText(phone)).toMatch(/DL-\d+-0001/);
+  });
+
+  it('a Save with another quantity leads to the first slip', async () => {
+    const {admin, phone} = await anUnansweredDelivery();
+    await deliver('6');
+    await tap('Open slip');
+    await phone.shownPdf();
+    expect(await slipsOf(admin)).toMatchObject([{qty: 5}]);
+  });
+});
+
+it('names the slip of a delivery that a colleague has already issued', async () => {
+  const admin = await anAdmin(server);
+  const {delivery} = await aDelivery(admin, {at: today()});
+  await openStore(admin);
+  await tap(delivery.batchCode);
+  await screen.findByText('Valley farm');
+  await tap('New delivery');
+  await pick('Customer', 'Valley farm');
+  await type('Quantity', '5');
+  await tap('Save');
+  expect(
+    await screen.findByText(/^DL-\d+-0001 already says the same/),
+  ).toBeVisible();
+});
+
 it('has the customer and quantity confirmed before a number is used', async () => {
   const {admin} = await startDelivery();
   await type('Quantity', '5,5');
@@ -86,7 +129,7 @@ it('refuses more than is left', async () => {
   await type('Quantity', '20,1');
   await tap('Save');
   expect(
-    await screen.findByText('Only 20.0 t of this batch is left'),
+    await screen.findByText('Not enough stock: the batch has 20.0 t left'),
   ).toBeVisible();
 });
 

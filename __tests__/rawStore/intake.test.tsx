@@ -133,39 +133,3 @@ describe('a hazardous key', () => {
     expect(await lotsOf(admin)).toMatchObject([{wasteKey: '200137'}]);
   });
 });
-
-describe('after a lost reply', () => {
-  const anUnansweredSave = async () => {
-    const {admin, phone} = await aFilledIntakeForm();
-    phone.network.loseReply('POST /intakes');
-    await tap('Save');
-    await screen.findByText(/The server did not answer/);
-    return admin;
-  };
-
-  it('a second Save gives one slip', async () => {
-    const admin = await anUnansweredSave();
-    await tap('Save');
-    await untilSlipOpens();
-    expect(await slipsOf(admin)).toHaveLength(1);
-  });
-
-  it('a Save with other values says what was saved', async () => {
-    await anUnansweredSave();
-    await type('Gross', '13.4');
-    await tap('Save');
-    expect(
-      await screen.findByText(/Already saved as IN-\d{4}-0001/),
-    ).toBeVisible();
-    expect(screen.getByText('12.4 t')).toBeVisible();
-  });
-
-  it('a Save with other values leads to the first slip', async () => {
-    const admin = await anUnansweredSave();
-    await type('Gross', '13.4');
-    await tap('Save');
-    await tap('Open slip');
-    await untilSlipOpens();
-    expect(await slipsOf(admin)).toMatchObject([{qty: 8}]);
-  });
-});

@@ -17,11 +17,8 @@ export const openIntakeForm = async caller => {
   return phone;
 };
 
-/** On a new site, an intake of 12.4 t less 4.4 t that only needs saving. */
-export const aFilledIntakeForm = async typed => {
-  const admin = await anAdmin(server);
-  await aSupplier(admin);
-  const phone = await openIntakeForm(admin);
+/** An intake of 12.4 t less 4.4 t. */
+export const fillInIntake = async typed => {
   await pick('Supplier', /Town gardens/);
   const fields = {
     'Waste key': '200201',
@@ -33,6 +30,14 @@ export const aFilledIntakeForm = async typed => {
   for (const [label, text] of Object.entries(fields)) {
     await type(label, text);
   }
+};
+
+/** On a new site, an intake that only needs saving. */
+export const aFilledIntakeForm = async typed => {
+  const admin = await anAdmin(server);
+  await aSupplier(admin);
+  const phone = await openIntakeForm(admin);
+  await fillInIntake(typed);
   return {admin, phone};
 };
 

@@ -1,6 +1,7 @@
 import {dayLabel} from '../../domain/days';
 import type {Day} from '../../domain/fields';
-import {countLabel} from '../../domain/quantities';
+import {countLabel, shortStockLabel} from '../../domain/quantities';
+import type {RefusalBody} from '../../domain/replies';
 
 /** A request that the server turns down, with a message fit to show. */
 export class Refusal extends Error {
@@ -99,11 +100,7 @@ export const refusal = {
   placeOccupied: (windrow: string) =>
     conflict('placeOccupied', `This place holds the active windrow ${windrow}`),
   notEnoughStock: (left: string, source: string, field: string) =>
-    conflict(
-      'notEnoughStock',
-      `Not enough stock: ${source} has ${left} left`,
-      field,
-    ),
+    conflict('notEnoughStock', shortStockLabel(source, left), field),
   windrowClosed: (name: string) =>
     conflict('windrowClosed', `${name} is already closed`),
   afterClosing: (name: string) =>
@@ -134,18 +131,8 @@ export const refusal = {
       'lotInUse',
       `Some of this lot is in ${windrows.join(', ')}, so its slip cannot be voided. Correct it instead`,
     ),
-  lessThanUsed: (used: string, field: string) =>
-    conflict(
-      'lessThanUsed',
-      `${used} of this lot is already in windrows, so the quantity cannot be less`,
-      field,
-    ),
-  unitInUse: () =>
-    conflict(
-      'unitInUse',
-      'Some of this lot is already in windrows, so its unit cannot change',
-      'unit',
-    ),
+  correctionConflict: ({code, message, field}: RefusalBody) =>
+    conflict(code, message, field),
   counterBehind: (next: string) =>
     conflict(
       'counterBehind',

@@ -3,19 +3,23 @@ import {useBackend} from '../context/ConnectionContext';
 import {useChange} from './useChange';
 import {usePages} from './usePages';
 
+export const useFetchDelivery = () => useBackend().deliveries.get;
+
 export const useDelivery = (id: string) => {
-  const backend = useBackend();
+  const fetchDelivery = useFetchDelivery();
   return useQuery({
     queryKey: ['deliveries', id],
-    queryFn: () => backend.deliveries.get(id),
+    queryFn: () => fetchDelivery(id),
   });
 };
 
-/** Newest first, voided ones included. */
+/** Newest first, voided ones included. Nothing is fetched until there is a batch. */
 export const useBatchDeliveries = (batchId: string) => {
   const backend = useBackend();
-  return usePages(['deliveries', 'ofBatch', batchId], cursor =>
-    backend.deliveries.page(batchId, cursor),
+  return usePages(
+    ['deliveries', 'ofBatch', batchId],
+    cursor => backend.deliveries.page(batchId, cursor),
+    {enabled: batchId !== ''},
   );
 };
 

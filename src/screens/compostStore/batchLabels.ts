@@ -2,15 +2,12 @@ import {
   analysisValues,
   type BatchDraft,
   type BatchSummary,
+  grainLabel,
   type SourceWindrow,
 } from '../../../domain/batches';
 import {decimalLabel, quantityLabel} from '../../../domain/quantities';
 
 const notEntered = '–';
-
-/** People type "0–15" as well as "0–15 mm" or "fine". */
-const grainLabel = (grainMm: string) =>
-  /\p{L}/u.test(grainMm) ? grainMm : `${grainMm} mm`;
 
 const valueLabel = (value: number | null, unit: string) =>
   value === null ? notEntered : `${decimalLabel(value)} ${unit}`.trim();

@@ -1,7 +1,7 @@
 import {dayLabel} from '../../../domain/days';
 import type {RawLot} from '../../../domain/lots';
 import {quantityLabel} from '../../../domain/quantities';
-import {keyNumber} from './keyLabels';
+import {keyNumber} from '../../../domain/wasteCatalogue';
 
 type Facts = [label: string, value: string][];
 

@@ -1,6 +1,6 @@
 import type {RawLot} from '../../../domain/lots';
 import {exactSum, type Quantity, units} from '../../../domain/quantities';
-import {keyName} from './keyLabels';
+import {keyName} from '../../../domain/wasteCatalogue';
 
 export type StockGroup = {id: string; name: string; lots: RawLot[]};
 

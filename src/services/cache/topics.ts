@@ -25,6 +25,7 @@ export type Topic =
   | 'recentLogs'
   | 'intakeHints'
   | 'lotToCorrect'
+  | 'nextSlip'
   | 'documentSearch'
   | 'file';
 

@@ -2,6 +2,7 @@ import {
   analysisValues,
   type BatchDraft,
   type DraftAnalysis,
+  grainLabel,
 } from '../../../../domain/batches';
 import {decimalLabel} from '../../../../domain/quantities';
 import type {FlowItem} from '../layout/part';
@@ -10,10 +11,6 @@ import type {Fact} from './facts';
 import {table} from './table';
 
 const notEntered = 'Not entered';
-
-/** People type "0–15" as well as "0–15 mm" or "fine". */
-const grainLabel = (grainMm: string) =>
-  /\p{L}/u.test(grainMm) ? grainMm : `${grainMm} mm`;
 
 export const gradeFacts = ({
   qualityClass,

@@ -3,7 +3,7 @@ import type {Delivery} from '../../../../domain/deliveries';
 import {documentTypeLabels} from '../../../../domain/documents';
 import type {RawLot} from '../../../../domain/lots';
 import {quantityLabel} from '../../../../domain/quantities';
-import {findWasteKey, wasteKeyLabel} from '../../../../domain/wasteCatalogue';
+import {keyNumber} from '../../../../domain/wasteCatalogue';
 import type {CompositionLine} from '../../../../domain/windrows';
 import type {FlowItem} from '../layout/part';
 import {styles} from '../layout/theme';
@@ -13,14 +13,9 @@ const slipColumn = {width: 66, style: styles.strongCell};
 const dayColumn = {width: 58};
 const quantityColumn = {title: 'Quantity', width: 56, align: 'right'} as const;
 
-const keyLabel = (key: string) => {
-  const entry = findWasteKey(key);
-  return entry ? wasteKeyLabel(entry) : key;
-};
-
 const materialColumns: Column<RawLot | CompositionLine>[] = [
   {title: 'Supplier', value: ({supplierName}) => supplierName},
-  {title: 'Waste key', value: ({wasteKey}) => keyLabel(wasteKey), width: 44},
+  {title: 'Waste key', value: ({wasteKey}) => keyNumber(wasteKey), width: 44},
   {title: 'Material', value: ({description}) => description},
 ];
 

@@ -6,8 +6,8 @@ import {
   receivedQtyOf,
 } from '../../../../domain/intakes';
 import type {RecordedIntake} from '../../../../domain/lots';
+import {correctionConflict, remainingAfter} from '../../../../domain/lotStock';
 import {defaultDensityTPerM3} from '../../../../domain/materialTypes';
-import {exactDifference, quantityLabel} from '../../../../domain/quantities';
 import {documents} from '../../db/schema/documents';
 import {lots} from '../../db/schema/rawStore';
 import type {IntakeSlip, Party} from '../../pdf/snapshots';
@@ -27,7 +27,7 @@ import {type Saved, saveOnce} from '../saveOnce';
 import {getContact} from '../site/contacts';
 import {getMaterialType} from '../site/materialTypes';
 import {getLot} from './lots';
-import {lockLot, type LotRow} from './stock';
+import {lockLot} from './stock';
 
 /** What both the lot and its slip say of the load. */
 const loadOf = (intake: Intake) => ({
@@ -131,19 +131,6 @@ export const recordIntake = (context: SiteContext, intake: Intake) =>
     return numberedSlip(tx, intake, supplier);
   });
 
-const remainingAfter = (correction: Correction, lot: LotRow): number => {
-  const used = exactDifference(lot.receivedQty, lot.remainingQty);
-  if (used > 0 && correction.unit !== lot.unit) {
-    throw refusal.unitInUse();
-  }
-  const remaining = exactDifference(receivedQtyOf(correction), used);
-  if (remaining < 0) {
-    const field = correction.unit === 't' ? 'grossT' : 'volumeM3';
-    throw refusal.lessThanUsed(quantityLabel(used, lot.unit), field);
-  }
-  return remaining;
-};
-
 /** Voids the lot's slip and issues a new number for the same lot, each naming the other. */
 export const correctIntake = (
   context: SiteContext,
@@ -161,6 +148,10 @@ export const correctIntake = (
       correction,
       lot.densityTPerM3,
     );
+    const conflict = correctionConflict(correction, lot);
+    if (conflict) {
+      throw refusal.correctionConflict(conflict);
+    }
     await tx.db
       .update(lots)
       .set({...values, remainingQty: remainingAfter(correction, lot)})

@@ -1,18 +1,16 @@
 import {useLayoutEffect} from 'react';
-import {StyleSheet} from 'react-native';
 import type {Batch} from '../../../../domain/batches';
 import {OnlineButton} from '../../../components/ActionButton';
 import {BottomBar} from '../../../components/BottomBar';
 import {DeliveryCard} from '../../../components/list/DeliveryCard';
+import {ListHeading} from '../../../components/list/ListHeading';
 import {QueryList} from '../../../components/list/QueryList';
 import {Columns} from '../../../components/Row';
 import {Loaded} from '../../../components/States';
-import {Heading} from '../../../components/Type';
 import {useMay} from '../../../context/AccountContext';
 import {useBatch} from '../../../hooks/batches';
 import {useBatchDeliveries} from '../../../hooks/deliveries';
 import {useStack} from '../../../hooks/useStack';
-import {sizes} from '../../../theme/sizes';
 import type {ScreenProps} from '../../../types/routes';
 import {BatchOverview} from './BatchOverview';
 
@@ -72,9 +70,7 @@ export const BatchDetailScreen = ({
             header={
               <>
                 <BatchOverview batch={batch} />
-                <Heading role="heading" style={styles.heading}>
-                  Deliveries
-                </Heading>
+                <ListHeading title="Deliveries" />
               </>
             }
             renderItem={delivery => <DeliveryCard delivery={delivery} />}
@@ -86,7 +82,3 @@ export const BatchDetailScreen = ({
     </Loaded>
   );
 };
-
-const styles = StyleSheet.create({
-  heading: {paddingTop: sizes.gap, paddingHorizontal: sizes.padding},
-});

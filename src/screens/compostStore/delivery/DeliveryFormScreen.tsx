@@ -1,6 +1,9 @@
 import type {BatchSummary} from '../../../../domain/batches';
-import {dayLabel} from '../../../../domain/days';
-import {maxDaysAhead, type NewDelivery} from '../../../../domain/deliveries';
+import {
+  maxDaysAhead,
+  type NewDelivery,
+  repeatsDelivery,
+} from '../../../../domain/deliveries';
 import {quantityLabel} from '../../../../domain/quantities';
 import {ActionButton} from '../../../components/ActionButton';
 import {ContactField} from '../../../components/form/ContactField';
@@ -12,51 +15,53 @@ import {type Fetched, Loaded} from '../../../components/States';
 import type {Question} from '../../../context/ConfirmContext';
 import {useBatchesInStore} from '../../../hooks/batches';
 import {useContacts} from '../../../hooks/contacts';
-import type {ScreenProps} from '../../../types/routes';
+import {useBatchDeliveries} from '../../../hooks/deliveries';
+import type {Routes, ScreenProps} from '../../../types/routes';
+import {NewSlip, type SlipToIssue} from '../../documents/issuing/NewSlip';
 import {batchRow} from '../batchLabels';
+import {deliveryFacts} from './deliveryFacts';
 import {useDeliveryForm} from './useDeliveryForm';
 
-type Props = ScreenProps<'DeliveryForm'>;
+type FormProps = {
+  slip: SlipToIssue;
+  declared: Fetched<BatchSummary[]>;
+  filledIn: Routes['DeliveryForm'];
+};
 
-const DeliveryForm = ({
-  declared,
-  route,
-  navigation,
-}: Props & {declared: Fetched<BatchSummary[]>}) => {
+const DeliveryForm = ({slip, declared, filledIn}: FormProps) => {
   const customers = useContacts('customer').data;
   const {form, stock, batch, save} = useDeliveryForm(
+    slip,
     declared.data ?? [],
-    route.params,
+    filledIn,
   );
+  const delivered = useBatchDeliveries(batch?.id ?? '').data;
   const {control} = form;
 
-  const ask = ({customerId, qtyT, at}: NewDelivery): Question => ({
-    title: 'Issue this delivery?',
-    facts: [
-      ['Customer', customers?.find(({id}) => id === customerId)?.name ?? ''],
-      ['Quantity', quantityLabel(qtyT, 't')],
-      ['Batch', batch?.code ?? ''],
-      ['Date', dayLabel(at)],
-    ],
-    message:
-      'The slip and its data sheet get their numbers now. Only an admin can void them.',
-    confirmLabel: 'Issue',
-  });
+  const ask = (delivery: NewDelivery): Question => {
+    const customer = customers?.find(({id}) => id === delivery.customerId);
+    const earlier = delivered?.find(each => repeatsDelivery(delivery, each));
+    return {
+      title: 'Issue this delivery?',
+      facts: deliveryFacts({
+        ...delivery,
+        customerName: customer?.name ?? '',
+        batchCode: batch?.code ?? '',
+      }),
+      caution:
+        earlier &&
+        `${earlier.slipNumber} already says the same. Issue this only if it is another load.`,
+      message:
+        'The slip and its data sheet get their numbers now. Only an admin can void them.',
+      confirmLabel: 'Issue',
+    };
+  };
 
   const fillQuantity = (qtyT: number) =>
     form.setValue('qtyT', qtyT, {shouldDirty: true, shouldValidate: true});
 
   return (
-    <FormScreen
-      form={form}
-      ask={ask}
-      save={save}
-      onSaved={({delivery}) =>
-        navigation.replace('DocumentPreview', {
-          documentId: delivery.slipDocId,
-          justIssued: true,
-        })
-      }>
+    <FormScreen form={form} ask={ask} save={save} onSaved={slip.open}>
       <ContactField
         control={control}
         name="customerId"
@@ -101,11 +106,21 @@ const DeliveryForm = ({
   );
 };
 
-export const DeliveryFormScreen = (props: Props) => {
+export const DeliveryFormScreen = ({route}: ScreenProps<'DeliveryForm'>) => {
   const declared = useBatchesInStore('declared');
   return (
-    <Loaded query={declared}>
-      {() => <DeliveryForm {...props} declared={declared} />}
-    </Loaded>
+    <NewSlip type="deliverySlip">
+      {slip => (
+        <Loaded query={declared}>
+          {() => (
+            <DeliveryForm
+              slip={slip}
+              declared={declared}
+              filledIn={route.params}
+            />
+          )}
+        </Loaded>
+      )}
+    </NewSlip>
   );
 };

@@ -1,36 +1,30 @@
 import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
-import {v4 as uuid} from 'uuid';
 import type {BatchSummary} from '../../../../domain/batches';
 import {
+  deliverySchemaFor,
   type NewDelivery,
-  newDeliverySchema,
 } from '../../../../domain/deliveries';
-import {quantityLabel} from '../../../../domain/quantities';
-import {useIssueDelivery} from '../../../hooks/deliveries';
+import {useFetchDelivery, useIssueDelivery} from '../../../hooks/deliveries';
 import {useCheckedForm} from '../../../hooks/useCheckedForm';
 import {Refused} from '../../../services/backend/failures';
 import type {Routes} from '../../../types/routes';
 import {today} from '../../../utils/phoneTime';
-
-const schemaWithin = (stock: BatchSummary[]) =>
-  newDeliverySchema.superRefine(({batchId, qtyT}, context) => {
-    const refuse = (field: keyof NewDelivery, message: string) =>
-      context.addIssue({code: 'custom', path: [field], message});
-    const batch = stock.find(({id}) => id === batchId);
-    if (!batch) {
-      refuse('batchId', 'Pick a batch that has stock');
-    } else if (qtyT > batch.remainingT) {
-      const left = quantityLabel(batch.remainingT, 't');
-      refuse('qtyT', `Only ${left} of this batch is left`);
-    }
-  });
+import type {SlipToIssue} from '../../documents/issuing/NewSlip';
+import {useAlreadySaved} from '../../documents/issuing/useAlreadySaved';
+import {deliveryFacts} from './deliveryFacts';
 
 export const useDeliveryForm = (
+  slip: SlipToIssue,
   declared: BatchSummary[],
   filledIn: Routes['DeliveryForm'],
 ) => {
   const issueDelivery = useIssueDelivery();
+  const fetchDelivery = useFetchDelivery();
+  const offerSavedSlip = useAlreadySaved(async () => {
+    const saved = await fetchDelivery(slip.id);
+    return {number: saved.slipNumber, facts: deliveryFacts(saved)};
+  });
 
   // A delivery whose reply was lost may already have taken its quantity. Until
   // the server has decided, a repeat is checked against the stock before it.
@@ -38,8 +32,8 @@ export const useDeliveryForm = (
   const stock = stockWhenSent ?? declared;
 
   const onlyBatch = declared.length === 1 ? declared[0] : undefined;
-  const form = useCheckedForm(schemaWithin(stock), {
-    id: uuid(),
+  const form = useCheckedForm(deliverySchemaFor(stock), {
+    id: slip.id,
     customerId: '',
     batchId: onlyBatch?.id ?? '',
     qtyT: '',
@@ -48,13 +42,14 @@ export const useDeliveryForm = (
   });
   const batchId = useWatch({control: form.control, name: 'batchId'});
 
-  const save = (delivery: NewDelivery) => {
+  const save = async (delivery: NewDelivery) => {
+    await slip.hold();
     setStockWhenSent(stock);
-    return issueDelivery(delivery).catch(error => {
+    await issueDelivery(delivery).catch(error => {
       if (error instanceof Refused && error.isFinal) {
         setStockWhenSent(undefined);
       }
-      throw error;
+      return offerSavedSlip(error);
     });
   };
 

@@ -1,8 +1,8 @@
-import {type IssuedDocument} from '../../../../domain/documents';
+import type {IssuedDocument} from '../../../../domain/documents';
 import {reasonSchema} from '../../../../domain/fields';
 import {Banner} from '../../../components/Banner';
 import {FormScreen} from '../../../components/form/FormScreen';
-import {TextField} from '../../../components/form/TextField';
+import {ReasonField} from '../../../components/form/ReasonField';
 import {useVoidDocument} from '../../../hooks/documents';
 import {useCheckedForm} from '../../../hooks/useCheckedForm';
 import {DocumentCard} from '../DocumentCard';
@@ -27,13 +27,10 @@ export const VoidForm = ({document, effectOnStock}: Props) => {
       save={({reason}) => voidDocument(document.id, reason)}
       saveLabel="Void"
       destructive>
-      <TextField
+      <ReasonField
         control={form.control}
         name="reason"
-        label="Reason"
-        icon="notes"
         hint="The document stays in the archive, marked VOID with this reason"
-        input={{multiline: true}}
       />
     </FormScreen>
   );

@@ -1,10 +1,10 @@
 import type {MaterialType} from '../../../../domain/materialTypes';
+import {keyNumber} from '../../../../domain/wasteCatalogue';
 import {ItemCard} from '../../../components/list/Item';
 import {QueryList} from '../../../components/list/QueryList';
 import {Tag} from '../../../components/Tag';
 import {useMaterialTypes} from '../../../hooks/materialTypes';
 import type {ScreenProps} from '../../../types/routes';
-import {keyNumber} from '../../rawStore/keyLabels';
 
 const detailOf = ({wasteKey, densityTPerM3}: MaterialType) =>
   `${keyNumber(wasteKey)} · ${densityTPerM3} t/m³`;

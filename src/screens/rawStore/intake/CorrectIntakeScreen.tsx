@@ -1,10 +1,11 @@
 import {FormProvider} from 'react-hook-form';
+import type {Correction} from '../../../../domain/intakes';
 import type {RawLot} from '../../../../domain/lots';
 import {correctionSchemaFor, usedQtyOf} from '../../../../domain/lotStock';
 import {quantityLabel} from '../../../../domain/quantities';
 import {Banner} from '../../../components/Banner';
 import {FormScreen} from '../../../components/form/FormScreen';
-import {TextField} from '../../../components/form/TextField';
+import {ReasonField} from '../../../components/form/ReasonField';
 import {EmptyState, Loaded} from '../../../components/States';
 import {useCorrectIntake, useLotToCorrect} from '../../../hooks/lots';
 import {useCheckedForm} from '../../../hooks/useCheckedForm';
@@ -12,7 +13,7 @@ import type {ScreenProps} from '../../../types/routes';
 import {IntakeFields} from './IntakeFields';
 import {correctionOf} from './intakeForm';
 import {correctionQuestion} from './questions';
-import {useSlipOf} from './useSlipOf';
+import {useLoadAlreadySaved} from './useLoadAlreadySaved';
 
 type FormProps = {lot: RawLot; onSaved: (documentId: string) => void};
 
@@ -27,23 +28,26 @@ const effectOn = (lot: RawLot): string => {
 const CorrectionForm = ({lot, onSaved}: FormProps) => {
   const form = useCheckedForm(correctionSchemaFor(lot), correctionOf(lot));
   const correctIntake = useCorrectIntake();
-  const slipOf = useSlipOf();
+  const offerSavedSlip = useLoadAlreadySaved(lot.id);
+
+  const save = async (correction: Correction) => {
+    await correctIntake(lot.id, correction).catch(offerSavedSlip);
+    return correction.id;
+  };
+
   return (
     <FormProvider {...form}>
       <FormScreen
         form={form}
         above={<Banner text={effectOn(lot)} />}
         ask={correction => correctionQuestion(lot, correction)}
-        save={correction => slipOf(lot.id, correctIntake(lot.id, correction))}
+        save={save}
         onSaved={onSaved}>
         <IntakeFields />
-        <TextField
+        <ReasonField
           control={form.control}
           name="reason"
-          label="Reason"
-          icon="edit-note"
           hint="Printed on both slips"
-          input={{multiline: true}}
         />
       </FormScreen>
     </FormProvider>

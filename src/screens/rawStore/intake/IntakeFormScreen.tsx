@@ -1,30 +1,39 @@
 import {FormProvider} from 'react-hook-form';
-import {intakeSchema} from '../../../../domain/intakes';
+import {type Intake, intakeSchema} from '../../../../domain/intakes';
 import {FormScreen} from '../../../components/form/FormScreen';
-import {useRecordIntake} from '../../../hooks/lots';
+import {useLots, useRecordIntake} from '../../../hooks/lots';
 import {useCheckedForm} from '../../../hooks/useCheckedForm';
-import type {ScreenProps} from '../../../types/routes';
+import {NewSlip, type SlipToIssue} from '../../documents/issuing/NewSlip';
 import {IntakeFields} from './IntakeFields';
 import {emptyIntake} from './intakeForm';
 import {LastLoadOffer} from './LastLoadOffer';
-import {hazardQuestion} from './questions';
-import {useSlipOf} from './useSlipOf';
+import {intakeQuestion} from './questions';
+import {useLoadAlreadySaved} from './useLoadAlreadySaved';
 
-export const IntakeFormScreen = ({navigation}: ScreenProps<'IntakeForm'>) => {
-  const form = useCheckedForm(intakeSchema, emptyIntake());
+const IntakeForm = ({slip}: {slip: SlipToIssue}) => {
+  const form = useCheckedForm(intakeSchema, emptyIntake(slip.id));
+  const stock = useLots().data ?? [];
   const recordIntake = useRecordIntake();
-  const slipOf = useSlipOf();
+  const offerSavedSlip = useLoadAlreadySaved(slip.id);
+
+  const save = async (intake: Intake) => {
+    await slip.hold();
+    await recordIntake(intake).catch(offerSavedSlip);
+  };
+
   return (
     <FormProvider {...form}>
       <FormScreen
         form={form}
-        ask={hazardQuestion}
-        save={intake => slipOf(intake.id, recordIntake(intake))}
-        onSaved={documentId =>
-          navigation.replace('DocumentPreview', {documentId, justIssued: true})
-        }>
+        ask={intake => intakeQuestion(intake, stock)}
+        save={save}
+        onSaved={slip.open}>
         <IntakeFields underPlate={<LastLoadOffer />} />
       </FormScreen>
     </FormProvider>
   );
 };
+
+export const IntakeFormScreen = () => (
+  <NewSlip type="intakeSlip">{slip => <IntakeForm slip={slip} />}</NewSlip>
+);

@@ -2,12 +2,12 @@ import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {Keyboard} from 'react-native';
 import {dayLabel} from '../../../../domain/days';
+import {keyNumber} from '../../../../domain/wasteCatalogue';
 import {ActionButton} from '../../../components/ActionButton';
 import {Banner} from '../../../components/Banner';
 import {ItemRow} from '../../../components/list/Item';
 import {useLastLoad} from '../../../hooks/lots';
 import {useMaterialTypes} from '../../../hooks/materialTypes';
-import {keyNumber} from '../keyLabels';
 import {asIfTyped, useFillMaterial, useIntakeForm} from './intakeForm';
 
 /** Offers what the vehicle brought last time. Weights are never carried over. */

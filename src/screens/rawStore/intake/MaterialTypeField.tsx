@@ -1,8 +1,8 @@
 import {useWatch} from 'react-hook-form';
 import type {MaterialType} from '../../../../domain/materialTypes';
+import {keyName, keyNumber} from '../../../../domain/wasteCatalogue';
 import {PickField} from '../../../components/form/PickField';
 import {useMaterialTypes} from '../../../hooks/materialTypes';
-import {keyName, keyNumber} from '../keyLabels';
 import {useFillMaterial, useIntakeForm} from './intakeForm';
 
 type Choice = {id: string; title: string; detail: string; type?: MaterialType};

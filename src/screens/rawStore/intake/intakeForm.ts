@@ -10,8 +10,8 @@ type TypedIntake = z.input<typeof intakeSchema>;
 
 type Material = Pick<RawLot, 'wasteKey' | 'description' | 'densityTPerM3'>;
 
-export const emptyIntake = () => ({
-  id: uuid(),
+export const emptyIntake = (id: string) => ({
+  id,
   plate: '',
   supplierId: '',
   materialTypeId: null,

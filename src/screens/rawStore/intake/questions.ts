@@ -3,13 +3,15 @@ import {
   type Intake,
   receivedQtyOf,
 } from '../../../../domain/intakes';
-import type {RawLot} from '../../../../domain/lots';
+import {type RawLot, repeatsLot} from '../../../../domain/lots';
 import {remainingAfter} from '../../../../domain/lotStock';
 import {quantityLabel} from '../../../../domain/quantities';
-import {findWasteKey, wasteKeyLabel} from '../../../../domain/wasteCatalogue';
+import {
+  findWasteKey,
+  keyName,
+  wasteKeyLabel,
+} from '../../../../domain/wasteCatalogue';
 import type {Question} from '../../../context/ConfirmContext';
-import {keyName} from '../keyLabels';
-import {loadFacts} from '../loadFacts';
 
 const hazardCaution = ({wasteKey}: Intake): string | undefined => {
   const entry = findWasteKey(wasteKey);
@@ -18,7 +20,7 @@ const hazardCaution = ({wasteKey}: Intake): string | undefined => {
     : undefined;
 };
 
-export const hazardQuestion = (intake: Intake): Question | undefined => {
+const hazardQuestion = (intake: Intake): Question | undefined => {
   const caution = hazardCaution(intake);
   if (!caution) {
     return undefined;
@@ -30,6 +32,21 @@ export const hazardQuestion = (intake: Intake): Question | undefined => {
     message: 'Check the key, and that the site is permitted to take it.',
     confirmLabel: 'Accept load',
   };
+};
+
+const repeatQuestion = (intake: Intake, earlier: RawLot): Question => ({
+  title: 'Is this another load?',
+  caution: hazardCaution(intake),
+  message: `${earlier.slipNumber} already records ${quantityLabel(earlier.receivedQty, earlier.unit)} from ${earlier.supplierName} on the same day.`,
+  confirmLabel: 'Yes, save it',
+});
+
+export const intakeQuestion = (
+  intake: Intake,
+  stock: RawLot[],
+): Question | undefined => {
+  const earlier = stock.filter(lot => repeatsLot(intake, lot)).at(-1);
+  return earlier ? repeatQuestion(intake, earlier) : hazardQuestion(intake);
 };
 
 export const correctionQuestion = (
@@ -54,11 +71,3 @@ export const correctionQuestion = (
     destructive: true,
   };
 };
-
-export const alreadySavedQuestion = (lot: RawLot): Question => ({
-  title: `Already saved as ${lot.slipNumber}`,
-  facts: [['Description', lot.description], ...loadFacts(lot)],
-  message:
-    'Your first save reached the server with these values. What you changed since is not on the slip; an admin can correct it.',
-  confirmLabel: 'Open slip',
-});

@@ -2,12 +2,12 @@ import {View} from 'react-native';
 import type {RawLot} from '../../../../domain/lots';
 import {usedQtyOf} from '../../../../domain/lotStock';
 import {quantityLabel} from '../../../../domain/quantities';
+import {keyName} from '../../../../domain/wasteCatalogue';
 import {Banner} from '../../../components/Banner';
 import {HazardTag} from '../../../components/HazardTag';
 import {Columns} from '../../../components/Row';
 import {Section} from '../../../components/Section';
 import {Detail, Figure} from '../../../components/Type';
-import {keyName} from '../keyLabels';
 
 const Amount = ({label, value}: {label: string; value: string}) => (
   <View accessible>
