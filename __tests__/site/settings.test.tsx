@@ -27,6 +27,13 @@ it('shows a new name above the tabs', async () => {
   expect(await screen.findByText('South yard')).toBeVisible();
 });
 
+it('leaves alone a setting that a colleague changed meanwhile', async () => {
+  const admin = await openSettings();
+  await type('Site name', 'South yard');
+  await ok(admin.patch('/site', {overheatC: 70}));
+  expect((await siteAfterSave(admin)).overheatC).toBe(70);
+});
+
 it('saves the address, time zone and threshold as people type them', async () => {
   const admin = await openSettings();
   await type('Address', ' 1 Mill Lane ');

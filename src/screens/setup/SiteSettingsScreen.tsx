@@ -1,5 +1,5 @@
 import {FormProvider} from 'react-hook-form';
-import {siteSettingsSchema} from '../../../domain/site';
+import {type SiteChange, siteSettingsSchema} from '../../../domain/site';
 import {FormScreen} from '../../components/form/FormScreen';
 import {useSite} from '../../context/AccountContext';
 import {useChangeSite} from '../../hooks/account';
@@ -19,6 +19,18 @@ export const SiteSettingsScreen = ({
     ...site,
     hygieneProfile: {...blankOwnStep, ...site.hygieneProfile},
   });
+  const {dirtyFields} = form.formState;
+  const changeSite = useChangeSite();
+
+  // Sending every setting would undo what a colleague has changed meanwhile.
+  const saveChanged = async (settings: SiteChange) => {
+    const changed = Object.entries(settings).filter(
+      ([name]) => name in dirtyFields,
+    );
+    if (changed.length > 0) {
+      await changeSite(Object.fromEntries(changed));
+    }
+  };
 
   const finish = () => {
     showDone('Settings saved');
@@ -26,7 +38,7 @@ export const SiteSettingsScreen = ({
   };
 
   return (
-    <FormScreen form={form} save={useChangeSite()} onSaved={finish}>
+    <FormScreen form={form} save={saveChanged} onSaved={finish}>
       <FormProvider {...form}>
         <SiteFields />
         <HygieneProfileFields />
