@@ -130,6 +130,15 @@ it('says so when a colleague has declared the batch meanwhile', async () => {
   expect(await screen.findByText(/^Test admin declared it/)).toBeVisible();
 });
 
+it('stops at a windrow that a colleague has added meanwhile', async () => {
+  const {admin, batch} = await openDeclaration(declarationRequest());
+  await askToDeclare();
+  await aDraftBatch(admin, {batchId: batch.id});
+  await tap('Declare');
+  expect(await screen.findByText(/has just joined this batch/)).toBeVisible();
+  expect((await savedBatch(admin, batch)).status).toBe('draft');
+});
+
 it('needs a connection to declare', async () => {
   const {phone} = await openDeclaration();
   phone.goOffline();

@@ -9,7 +9,7 @@ import {
 import {pdfText} from '../../server/__tests__/support/pdfText';
 import {tap, type, untilGone} from '../support/hands';
 import {server} from '../support/server';
-import {lotsOf, openRawStore, untilSlipOpens} from './steps';
+import {lotsOf, openRawStore, slipsOf, untilSlipOpens} from './steps';
 
 const openCorrection = async admin => {
   const phone = await openRawStore(admin);
@@ -110,6 +110,27 @@ it('starts from a colleague’s correction, not from what the phone last knew', 
   await aCorrection(admin, lot, {grossT: 13.4});
   await tap('Correct intake');
   expect(await screen.findByLabelText('Gross')).toHaveDisplayValue('13.4');
+});
+
+it('does not undo a correction that a colleague has made meanwhile', async () => {
+  const {admin} = await correctingAUsedLot();
+  await aCorrection(admin, (await lotsOf(admin))[0]);
+  await tap('Save');
+  await tap('Replace slip');
+  expect(await screen.findByText(/has just replaced this slip/)).toBeVisible();
+  expect(await lotsOf(admin)).toMatchObject([{receivedQty: 9}]);
+});
+
+it('uses one number when the reply is lost and Save is pressed again', async () => {
+  const {admin, phone} = await correctingAUsedLot();
+  phone.network.loseReply('/correct');
+  await tap('Save');
+  await tap('Replace slip');
+  await screen.findByText(/The server did not answer/);
+  await tap('Save');
+  await tap('Replace slip');
+  await untilSlipOpens();
+  expect(await slipsOf(admin)).toHaveLength(2);
 });
 
 it('is offered to admins only', async () => {

@@ -1,5 +1,5 @@
 import {useQuery, useQueryClient} from '@tanstack/react-query';
-import type {Batch, BatchSummary} from '../../domain/batches';
+import type {Batch, BatchSummary, Declaration} from '../../domain/batches';
 import {useBackend} from '../context/ConnectionContext';
 import {useDevice} from '../context/DeviceContext';
 import type {Topic} from '../services/cache/topics';
@@ -77,5 +77,20 @@ export const useCloseWindrow = () =>
 export const useSaveDraft = () =>
   useBatchChange(useBackend().batches.saveDraft);
 
-export const useDeclare = () =>
-  useBatchChange(useBackend().batches.declare, ['windrow']);
+/** The officer confirms the hygiene of the windrows shown, and of none that a colleague has added since. */
+export const useDeclare = (shownWindrowIds: string[]) => {
+  const {get, declare} = useBackend().batches;
+  return useBatchChange(
+    async (id, declaration: Declaration) => {
+      const {windrows} = await get(id);
+      const added = windrows.find(each => !shownWindrowIds.includes(each.id));
+      if (added) {
+        throw new Error(
+          `${added.name} has just joined this batch. Check its hygiene, then declare again`,
+        );
+      }
+      return declare(id, declaration);
+    },
+    ['windrow'],
+  );
+};

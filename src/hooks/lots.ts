@@ -1,5 +1,5 @@
 import {useQuery} from '@tanstack/react-query';
-import {plateField} from '../../domain/intakes';
+import {type Correction, plateField} from '../../domain/intakes';
 import type {RawLot} from '../../domain/lots';
 import {useBackend} from '../context/ConnectionContext';
 import type {Topic} from '../services/cache/topics';
@@ -60,13 +60,22 @@ export const useLastLoad = (typedPlate: string): RawLot | null => {
 export const useRecordIntake = () =>
   useChange(useBackend().lots.record, showsIntakes);
 
-export const useCorrectIntake = () =>
-  useChange(useBackend().lots.correct, [
-    ...showsIntakes,
-    'lot',
-    'document',
-    'windrow',
-  ]);
+/** Corrects the lot as it was shown, so that a colleague's later correction is not undone unseen. */
+export const useCorrectIntake = (shown: RawLot) => {
+  const {get, correct} = useBackend().lots;
+  return useChange(
+    async (correction: Correction) => {
+      const {slipDocId, slipNumber} = await get(shown.id);
+      if (slipDocId !== shown.slipDocId && slipDocId !== correction.id) {
+        throw new Error(
+          `${slipNumber} has just replaced this slip. Go back and check it first`,
+        );
+      }
+      return correct(shown.id, correction);
+    },
+    [...showsIntakes, 'lot', 'document', 'windrow'],
+  );
+};
 
 export const useBuildWindrow = () =>
   useChange(useBackend().windrows.build, ['overview', 'lots', 'lot']);

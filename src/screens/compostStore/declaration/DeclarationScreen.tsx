@@ -32,7 +32,7 @@ const questionFor = (batch: Batch, declaration: Declaration): Question => ({
 
 const DeclarationForm = ({batch}: {batch: Batch}) => {
   const navigation = useNavigation();
-  const declare = useDeclare();
+  const declare = useDeclare(batch.windrowIds);
   const saveDraft = useSaveDraft();
   const {form, checkAsDraft} = useDeclarationForm(batch);
   const {isDirty, isSubmitting} = form.formState;

@@ -27,11 +27,11 @@ const effectOn = (lot: RawLot): string => {
 
 const CorrectionForm = ({lot, onSaved}: FormProps) => {
   const form = useCheckedForm(correctionSchemaFor(lot), correctionOf(lot));
-  const correctIntake = useCorrectIntake();
+  const correctIntake = useCorrectIntake(lot);
   const offerSavedSlip = useLoadAlreadySaved(lot.id);
 
   const save = async (correction: Correction) => {
-    await correctIntake(lot.id, correction).catch(offerSavedSlip);
+    await correctIntake(correction).catch(offerSavedSlip);
     return correction.id;
   };
 
