@@ -1,6 +1,10 @@
 import {screen} from '@testing-library/react-native';
 import {itemsAt} from '../../server/__tests__/support/caller';
-import {aYard as aYardOfRows, typeValues} from '../readings/yard';
+import {
+  aYard as aYardOfRows,
+  tapAfterPause,
+  typeValues,
+} from '../readings/yard';
 import {tap, type} from '../support/hands';
 
 /** A site with windrows on "Row 1", "Row 2" and so on, and its admin's phone with the app not yet open. */
@@ -32,10 +36,11 @@ export const openWindrow = async () => {
   return yard;
 };
 
-/** Saves a form, and waits for the screen that it was opened from. */
+const untilFormCloses = () => screen.findByRole('button', {name: 'Add turn'});
+
 export const saveEntry = async () => {
   await tap(/^Save/);
-  await screen.findByRole('button', {name: 'Add turn'});
+  await untilFormCloses();
 };
 
 export const addWater = async (litres = '500') => {
@@ -54,5 +59,6 @@ export const addTurn = async (machine = 'Wheel loader') => {
 export const takeReading = async tempC => {
   await tap('Take reading');
   await typeValues(tempC);
-  await saveEntry();
+  await tapAfterPause('Save');
+  await untilFormCloses();
 };

@@ -1,12 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {aDraftBatch} from '../../server/__tests__/support/builders';
 import {tap, type} from '../support/hands';
 import {
   atTakeReading,
   field,
   pressBack,
+  tapAfterPause,
   typeValues,
-  untilButtonsWake,
 } from './yard';
 
 const withoutProbe = () => atTakeReading({knowsProbe: false});
@@ -18,7 +19,7 @@ describe('typed values', () => {
   ])('reads %s as %d', async (typed, tempC) => {
     const {savedReadings} = await withoutProbe();
     await typeValues(typed);
-    await tap('Save');
+    await tapAfterPause('Save');
     expect(await savedReadings()).toMatchObject([
       {tempC, o2Pct: null, source: 'manual'},
     ]);
@@ -29,7 +30,7 @@ describe('typed values', () => {
     await typeValues('60', '78.9');
     await type('O₂', '20.9');
     await type('CH₄', '0.2');
-    await tap('Save');
+    await tapAfterPause('Save');
     expect(await savedReadings()).toMatchObject([
       {co2Pct: 78.9, o2Pct: 20.9, ch4Pct: 0.2},
     ]);
@@ -39,7 +40,7 @@ describe('typed values', () => {
     await withoutProbe();
     await typeValues('60', '80');
     await type('O₂', '20.9');
-    await tap('Keep');
+    await tapAfterPause('Keep');
     expect(screen.getByText(/add up to more than 100 %/)).toBeVisible();
   });
 
@@ -55,7 +56,7 @@ describe('typed values', () => {
     await typeValues('58');
     await tap('Top');
     await typeValues('63');
-    await tap('Save');
+    await tapAfterPause('Save');
     expect(await savedReadings()).toMatchObject([
       {position: 'bottom', tempC: 58},
       {position: 'top', tempC: 63},
@@ -67,7 +68,7 @@ describe('typed values', () => {
     await typeValues('580');
     await tap('Top');
     await typeValues('63');
-    await tap('Save');
+    await tapAfterPause('Save');
     expect(field('Temperature')).toHaveDisplayValue('580');
     expect(screen.getByText('Must be between -20 and 100 °C')).toBeVisible();
   });
@@ -77,9 +78,8 @@ describe('when the phone’s storage is full', () => {
   const afterFailedSave = async () => {
     const yard = await withoutProbe();
     await typeValues('64.2');
-    await untilButtonsWake();
     AsyncStorage.setMany.mockRejectedValueOnce(new Error('Disk full'));
-    await tap('Save');
+    await tapAfterPause('Save');
     await screen.findByText(/could not be stored on the phone/);
     return yard;
   };
@@ -95,7 +95,7 @@ describe('when the phone’s storage is full', () => {
 
   it('saves at the next try', async () => {
     const {savedReadings} = await afterFailedSave();
-    await tap('Save');
+    await tapAfterPause('Save');
     expect(await savedReadings()).toMatchObject([{tempC: 64.2}]);
   });
 });
@@ -103,7 +103,7 @@ describe('when the phone’s storage is full', () => {
 it('saves once on a double tap', async () => {
   const {phone} = await withoutProbe();
   await typeValues('64.2');
-  await tap('Save');
+  await tapAfterPause('Save');
   fireEvent.press(screen.getByText('Save'));
   await screen.findByText('Strike out');
   expect(
@@ -120,20 +120,20 @@ describe('a hot reading', () => {
 
   it('warns as soon as it is kept, offline too', async () => {
     await typedOffline('78');
-    await tap('Keep');
+    await tapAfterPause('Keep');
     expect(screen.getByText('Row 1 is overheating: 78.0 °C')).toBeVisible();
   });
 
   it('still warns once saving has closed the screen', async () => {
     await typedOffline('78');
-    await tap('Save');
+    await tapAfterPause('Save');
     await screen.findByText('Pending');
     expect(screen.getByText('Row 1 is overheating: 78.0 °C')).toBeOnTheScreen();
   });
 
   it('has to be above the threshold, not at it', async () => {
     await typedOffline('75');
-    await tap('Keep');
+    await tapAfterPause('Keep');
     expect(screen.queryByText(/overheating/)).toBeNull();
   });
 });
@@ -143,6 +143,29 @@ it('asks before unsaved values are left behind', async () => {
   await type('Temperature', '64');
   pressBack();
   expect(await screen.findByText('Leave without saving?')).toBeVisible();
+});
+
+describe('when a colleague closes the windrow', () => {
+  const closeElsewhere = async ({admin, windrows, phone}) => {
+    await aDraftBatch(admin, {windrow: windrows[0]});
+    // Repeated, since a return fetches nothing while an earlier fetch is under way.
+    await waitFor(() => {
+      phone.leaveAndReturn();
+      screen.getByText(/^Closed on/, {includeHiddenElements: true});
+    });
+  };
+
+  it('takes no more readings', async () => {
+    await closeElsewhere(await withoutProbe());
+    expect(await screen.findByText('This windrow is closed')).toBeVisible();
+  });
+
+  it('does not throw away what was typed', async () => {
+    const yard = await withoutProbe();
+    await typeValues('64.2');
+    await closeElsewhere(yard);
+    expect(field('Temperature')).toHaveDisplayValue('64.2');
+  });
 });
 
 it('keeps the screen awake until it is left', async () => {

@@ -7,6 +7,7 @@ import {
   openTakeReading,
   pressBack,
   stopTheClock,
+  tapAfterPause,
   typeValues,
 } from './yard';
 
@@ -21,7 +22,7 @@ describe('without Bluetooth', () => {
     const {savedReadings} = await atTakeReading({access: 'denied'});
     expect(await screen.findByText('Bluetooth is not allowed')).toBeVisible();
     await typeValues('64.2');
-    await tap('Save');
+    await tapAfterPause('Save');
     expect(await savedReadings()).toMatchObject([{tempC: 64.2}]);
   });
 

@@ -2,7 +2,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {aPlace, aTemperature} from '../../server/__tests__/support/builders';
 import {daysAgo} from '../../server/__tests__/support/requests';
 import {tap} from '../support/hands';
-import {aYard, field, untilButtonsWake} from './yard';
+import {aYard, field, tapAfterPause} from './yard';
 
 const place = name => screen.findByRole('heading', {name});
 
@@ -17,7 +17,7 @@ const inRoundOf = async rows => start(await aYard({rows}));
 
 const saveOnePosition = async (yard, tempC) => {
   await yard.keep(tempC);
-  await tap('Save');
+  await tapAfterPause('Save');
 };
 
 it('takes 43 taps for 14 windrows at three positions', async () => {
@@ -32,7 +32,7 @@ it('takes 43 taps for 14 windrows at three positions', async () => {
   expect(taps).toHaveBeenCalledTimes(43);
   const sets = await Promise.all(yard.windrows.map(yard.savedReadings));
   expect(sets.flat()).toHaveLength(42);
-}, 240_000);
+}, 120_000);
 
 describe('the route', () => {
   it('leaves out empty places', async () => {
@@ -47,7 +47,7 @@ describe('the route', () => {
     await aTemperature(yard.admin, yard.windrows[1], 60);
     await aTemperature(yard.admin, yard.windrows[2], 60, daysAgo(2));
     await start(yard);
-    await tap('Skip');
+    await tapAfterPause('Skip');
     expect(await screen.findByText('3 of 3')).toBeVisible();
   });
 
@@ -92,22 +92,22 @@ describe('the next windrow', () => {
   it('starts without the last one’s values', async () => {
     const {send} = await inRoundOf(2);
     await send('T=61;CO2=12.5');
-    await tap('Skip');
+    await tapAfterPause('Skip');
     await place('Row 2');
     expect(field('Temperature')).toHaveDisplayValue('');
   });
 
   it('cannot be saved while the probe may still be in the last one', async () => {
     const {send} = await inRoundOf(2);
-    await tap('Skip');
-    await untilButtonsWake();
+    await tapAfterPause('Skip');
+    await place('Row 2');
     await send('T=61;CO2=12.5');
     expect(screen.getByRole('button', {name: 'Save'})).toBeDisabled();
   });
 
   it('is not skipped by a double tap', async () => {
     await inRoundOf(3);
-    await tap('Skip');
+    await tapAfterPause('Skip');
     fireEvent.press(screen.getByText('Skip'));
     expect(screen.getByText('2 of 3')).toBeVisible();
   });
@@ -116,7 +116,7 @@ describe('the next windrow', () => {
 it('asks before kept values are skipped', async () => {
   const {keep} = await inRoundOf(2);
   await keep(61);
-  await tap('Skip');
+  await tapAfterPause('Skip');
   expect(await screen.findByText('Skip without saving?')).toBeVisible();
 });
 
@@ -124,7 +124,7 @@ describe('the summary', () => {
   it('names the hot and the skipped windrows', async () => {
     await saveOnePosition(await inRoundOf(2), 78);
     await place('Row 2');
-    await tap('Skip');
+    await tapAfterPause('Skip');
     await screen.findByText('1 windrow measured');
     expect(screen.getByText('Row 1 is overheating: 78.0 °C')).toBeVisible();
     expect(screen.getByText('Row 2')).toBeVisible();
@@ -132,14 +132,14 @@ describe('the summary', () => {
 
   it('leads back to the skipped windrows', async () => {
     await inRoundOf(1);
-    await tap('Skip');
-    await tap('Measure now');
+    await tapAfterPause('Skip');
+    await tapAfterPause('Measure now');
     expect(await place('Row 1')).toBeVisible();
   });
 
   it('closes to the overview', async () => {
     await saveOnePosition(await inRoundOf(1), 61);
-    await tap('Done');
+    await tapAfterPause('Done');
     expect(await screen.findByText('1 of 1 measured today')).toBeVisible();
   });
 });

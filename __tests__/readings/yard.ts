@@ -7,6 +7,7 @@ import {
   aWindrow,
 } from '../../server/__tests__/support/builders';
 import {itemsAt} from '../../server/__tests__/support/caller';
+import {restMs} from '../../src/screens/windrows/reading/useTapGuard';
 import {rememberProbe} from '../../src/services/probe/rememberedProbe';
 import {tap, type} from '../support/hands';
 import {aPhone} from '../support/phone';
@@ -51,7 +52,7 @@ export const aYard = async ({rows = 1, knowsProbe = true} = {}) => {
     keep: async (...temperatures) => {
       for (const tempC of temperatures) {
         await send(`T=${tempC};CO2=12.5;ID=P-07`);
-        await tap(/^Keep/);
+        await tapAfterPause(/^Keep/);
       }
     },
   };
@@ -78,8 +79,15 @@ export const typeValues = async (tempC, co2Pct = '12') => {
 
 export const field = label => screen.getByLabelText(label);
 
-export const untilButtonsWake = () =>
-  screen.findByRole('button', {name: 'Keep', disabled: false});
+let pausedClock;
+
+/** Moves the clock on and holds it there: this tap counts, and a plain one after it is a double tap. */
+export const tapAfterPause = async name => {
+  await screen.findByRole('button', {name, disabled: false});
+  const later = Date.now() + restMs;
+  pausedClock = jest.spyOn(Date, 'now').mockReturnValue(later);
+  await tap(name);
+};
 
 /** From here on, timeouts run only as the test advances them. React and the sockets go on. */
 export const stopTheClock = () =>
@@ -88,6 +96,7 @@ export const stopTheClock = () =>
   });
 
 afterEach(() => {
+  pausedClock?.mockRestore();
   jest.useRealTimers();
 });
 

@@ -8,6 +8,9 @@ export type WindrowState = Omit<Windrow, 'lines'>;
 
 export type PlaceState = {place: Place; windrow: WindrowState | null};
 
+export const windrowsOn = (places: PlaceState[]): WindrowState[] =>
+  places.flatMap(({windrow}) => windrow ?? []);
+
 const laterFirst = (a: string, b: string) => Date.parse(b) - Date.parse(a);
 
 export const newestFirst = <Entry extends LogContent>(

@@ -17,11 +17,12 @@ export const isMeasuredOn = (
   day: Day,
 ): boolean => lastMeasuredAt !== null && dayOnPhone(lastMeasuredAt) === day;
 
-/** The hottest position of the latest set. */
-export const latestPeak = ({
+export const latestSet = ({
   lastReadings,
   lastMeasuredAt,
-}: WindrowState): LastReading | undefined =>
-  lastReadings
-    .filter(reading => reading.takenAt === lastMeasuredAt)
-    .sort((a, b) => b.tempC - a.tempC)[0];
+}: WindrowState): LastReading[] =>
+  lastReadings.filter(reading => reading.takenAt === lastMeasuredAt);
+
+/** The hottest position of the latest set. */
+export const latestPeak = (windrow: WindrowState): LastReading | undefined =>
+  latestSet(windrow).sort((a, b) => b.tempC - a.tempC)[0];

@@ -7,6 +7,9 @@ const maxNoticesAtOnce = 5;
 
 export const heatLabel = ({tempC}: Warning) => measuredLabel('tempC', tempC);
 
+export const overheatingLabel = (placeName: string, tempC: number) =>
+  `${placeName} is overheating: ${measuredLabel('tempC', tempC)}`;
+
 /** Middle, above 75 °C */
 export const breachLabel = ({position, thresholdC}: Warning) =>
   `${positionLabels[position]}, above ${thresholdC} °C`;
@@ -14,7 +17,7 @@ export const breachLabel = ({position, thresholdC}: Warning) =>
 const noticeOf = (warning: Warning): Notice => ({
   id: warning.readingId,
   windrowId: warning.windrowId,
-  title: `${warning.placeName} is overheating: ${heatLabel(warning)}`,
+  title: overheatingLabel(warning.placeName, warning.tempC),
   body: `${warning.windrowName} · ${breachLabel(warning)}`,
 });
 

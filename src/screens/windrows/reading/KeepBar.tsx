@@ -5,35 +5,45 @@ import {BottomBar} from '../../../components/BottomBar';
 import {Fill, Row} from '../../../components/Row';
 import {Detail} from '../../../components/Type';
 import {useProbeSample} from '../../../hooks/probe';
+import type {ProbeValues} from '../../../services/probe/parseRecord';
 import {liveValuesOf} from '../../../services/probe/sampler';
 import {
+  checkSet,
   hasUnsavedValues,
   nextOpenPosition,
   readingToKeep,
   type SetDraft,
 } from './setDraft';
-import type {GuardedButton} from './useTapGuard';
 
 type Props = {
   draft: SetDraft;
   failure?: string;
-  save: GuardedButton;
-  keep: GuardedButton;
+  onSave: () => void;
+  onKeep: () => void;
+};
+
+const refusalOf = (draft: SetDraft, live?: ProbeValues) => {
+  if (!readingToKeep(draft, live)) {
+    return 'Check the marked fields';
+  }
+  if (checkSet(draft, live).faultyPosition === draft.position) {
+    return `Keep or clear the ${draft.position} values first`;
+  }
 };
 
 /** The field that refuses may be out of sight. */
 const RefusalNote = ({draft}: {draft: SetDraft}) => {
-  const live = liveValuesOf(useProbeSample());
+  const refusal = refusalOf(draft, liveValuesOf(useProbeSample()));
   return (
-    !readingToKeep(draft, live) && (
+    refusal !== undefined && (
       <Detail aria-live="polite" bold centred colour="errorText">
-        Check the marked fields
+        {refusal}
       </Detail>
     )
   );
 };
 
-export const KeepBar = ({draft, failure, save, keep}: Props) => {
+export const KeepBar = ({draft, failure, onSave, onKeep}: Props) => {
   const canSave = draft.isChosen || hasUnsavedValues(draft);
   return (
     <BottomBar>
@@ -45,8 +55,8 @@ export const KeepBar = ({draft, failure, save, keep}: Props) => {
             large
             type="outline"
             title="Save"
-            disabled={save.disabled || !canSave}
-            onPress={save.onPress}
+            disabled={!canSave}
+            onPress={onSave}
           />
         </Fill>
         <Fill style={styles.keep}>
@@ -54,7 +64,7 @@ export const KeepBar = ({draft, failure, save, keep}: Props) => {
             large
             icon="check"
             title={nextOpenPosition(draft) ? 'Keep' : 'Keep and save'}
-            {...keep}
+            onPress={onKeep}
           />
         </Fill>
       </Row>

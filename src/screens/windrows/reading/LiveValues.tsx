@@ -11,17 +11,15 @@ import {liveValuesOf} from '../../../services/probe/sampler';
 import {sizes} from '../../../theme/sizes';
 import {MeasureField} from './MeasureField';
 import {type SetDraft, textOf, valuesAt} from './setDraft';
+import type {DraftActions} from './useSetDraft';
 
-type Props = {
-  draft: SetDraft;
-  onType: (measure: Measure, text: string) => void;
-};
+type Props = {draft: SetDraft; actions: DraftActions};
 
 const tooHot = <Tag tone="alarm" icon="local-fire-department" text="Too hot" />;
 const optional = <Caption>optional</Caption>;
 
 /** The selected position's four fields. Each follows the probe until it is typed in or kept. */
-export const LiveValues = ({draft, onType}: Props) => {
+export const LiveValues = ({draft, actions}: Props) => {
   const {overheatC} = useSite();
   const live = liveValuesOf(useProbeSample());
   const values = valuesAt(draft, draft.position, live);
@@ -30,16 +28,19 @@ export const LiveValues = ({draft, onType}: Props) => {
 
   const fieldFor = (measure: Measure, aside?: ReactNode) => {
     const isAskedFor = measure === 'co2Pct' && values.co2Pct === null;
+    const text = textOf(values, measure);
     const issue = error?.issues.find(({path}) => path[0] === measure);
     return (
       <MeasureField
         measure={measure}
-        text={textOf(values, measure)}
-        isTyped={draft.slots[draft.position].typed?.[measure] !== undefined}
+        text={text}
+        hasCursor={draft.cursor?.measure === measure}
         problem={isAskedFor ? 'Not sent. Type it' : issue?.message}
         insists={draft.isRefused || isAskedFor}
         aside={aside}
-        onType={text => onType(measure, text)}
+        onFocus={() => actions.enterField(measure, text)}
+        onChangeText={typed => actions.type(measure, typed)}
+        onBlur={() => actions.leaveField(measure)}
       />
     );
   };

@@ -1,4 +1,4 @@
-import {type ReactNode, useEffect, useState} from 'react';
+import {type ReactNode, useEffect} from 'react';
 import {Keyboard, StyleSheet, TextInput, View} from 'react-native';
 import {type Measure, measureLabels} from '../../../../domain/log';
 import {signedKeyboard} from '../../../components/form/TextField';
@@ -10,35 +10,34 @@ import {usePalette} from '../../../theme/usePalette';
 type Props = {
   measure: Measure;
   text: string;
-  isTyped: boolean;
+  hasCursor: boolean;
   problem?: string;
   /** Shows the problem even while the field is empty or being typed in. */
   insists: boolean;
   /** Stands beside the label. */
   aside?: ReactNode;
-  onType: (text: string) => void;
+  onFocus: () => void;
+  onChangeText: (text: string) => void;
+  onBlur: () => void;
 };
 
 /** One measured value in large type, which can be typed over. */
 export const MeasureField = ({
   measure,
   text,
-  isTyped,
+  hasCursor,
   problem,
   insists,
   aside,
-  onType,
+  ...handlers
 }: Props) => {
   const palette = usePalette();
   const {name, unit} = measureLabels[measure];
-  // A live value stands still under the cursor, or it could not be typed over.
-  const [textAtFocus, setTextAtFocus] = useState<string>();
-  const isEditing = textAtFocus !== undefined;
-  const error = insists || (text !== '' && !isEditing) ? problem : undefined;
-  const usualLine = isEditing ? palette.primaryText : palette.fieldLine;
+  const error = insists || (text !== '' && !hasCursor) ? problem : undefined;
+  const usualLine = hasCursor ? palette.primaryText : palette.fieldLine;
 
   useEffect(() => {
-    if (isEditing) {
+    if (hasCursor) {
       // Android's back button hides the keyboard but leaves the focus.
       const listener = Keyboard.addListener(
         'keyboardDidHide',
@@ -46,7 +45,7 @@ export const MeasureField = ({
       );
       return () => listener.remove();
     }
-  }, [isEditing]);
+  }, [hasCursor]);
 
   return (
     <View style={styles.field}>
@@ -66,14 +65,12 @@ export const MeasureField = ({
         ]}>
         <TextInput
           aria-label={name}
-          value={isEditing && !isTyped ? textAtFocus : text}
+          value={text}
           keyboardType={measure === 'tempC' ? signedKeyboard : 'decimal-pad'}
           autoCorrect={false}
           selectTextOnFocus
           maxFontSizeMultiplier={1.1}
-          onFocus={() => setTextAtFocus(text)}
-          onBlur={() => setTextAtFocus(undefined)}
-          onChangeText={onType}
+          {...handlers}
           style={[styles.input, styles[measure], {color: palette.text}]}
         />
         <Body colour="secondaryText" style={styles.unit}>
@@ -106,7 +103,7 @@ const styles = StyleSheet.create({
     fontWeight: 'bold',
     fontVariant: ['tabular-nums'],
   },
-  tempC: {fontSize: 48, height: sizes.largeTarget},
+  tempC: {fontSize: 42, height: sizes.largeTarget},
   co2Pct: {fontSize: 30, height: sizes.largeTarget},
   o2Pct: {fontSize: 24, height: sizes.target},
   ch4Pct: {fontSize: 24, height: sizes.target},

@@ -10,7 +10,7 @@ import type {ColourName} from '../../../theme/palettes';
 import {sizes} from '../../../theme/sizes';
 import {usePalette} from '../../../theme/usePalette';
 import {measuredLabel} from '../../../utils/measuredLabel';
-import {holdsValues, type SetDraft} from './setDraft';
+import {holdsValues, keptAt, type SetDraft} from './setDraft';
 
 type Props = {draft: SetDraft; onChoose: (position: Position) => void};
 
@@ -21,8 +21,8 @@ const markOf = (
   position: Position,
   overheatC: number,
 ): Mark => {
-  const {kept, typed} = draft.slots[position];
-  if (kept && !typed) {
+  const kept = keptAt(draft, position);
+  if (kept) {
     const text = measuredLabel('tempC', kept.tempC);
     return overheatedReading([kept], overheatC)
       ? {text, colour: 'errorText', icon: 'local-fire-department'}

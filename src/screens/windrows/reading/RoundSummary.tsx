@@ -34,7 +34,15 @@ export const RoundSummary = ({round, guard, onReturnToSkipped}: Props) => {
           <Banner key={warning} tone="alarm" text={warning} />
         ))}
         {skipped.length > 0 && (
-          <Section title="Skipped">
+          <Section
+            title="Skipped"
+            aside={
+              <ActionButton
+                type="outline"
+                title="Measure now"
+                onPress={guard(onReturnToSkipped)}
+              />
+            }>
             {skipped.map(({id, placeName, name}) => (
               <ItemRow
                 key={id}
@@ -43,16 +51,11 @@ export const RoundSummary = ({round, guard, onReturnToSkipped}: Props) => {
                 detail={name}
               />
             ))}
-            <ActionButton
-              type="outline"
-              title="Measure now"
-              {...guard(onReturnToSkipped)}
-            />
           </Section>
         )}
       </ScrollColumn>
       <BottomBar>
-        <ActionButton large title="Done" {...guard(navigation.goBack)} />
+        <ActionButton large title="Done" onPress={guard(navigation.goBack)} />
       </BottomBar>
     </>
   );

@@ -3,6 +3,7 @@ import type {Reading} from '../../../../domain/log';
 import {ActionButton} from '../../../components/ActionButton';
 import {Banner} from '../../../components/Banner';
 import {AboveKeyboard, ScrollColumn} from '../../../components/ScrollScreen';
+import {EmptyState} from '../../../components/States';
 import {useSite} from '../../../context/AccountContext';
 import {type Question, useConfirm} from '../../../context/ConfirmContext';
 import {useDevice} from '../../../context/DeviceContext';
@@ -45,7 +46,7 @@ export const SetTaker = ({windrow, guard, onSaved, round}: Props) => {
   const {saveSet, failure} = useSaveSet(windrow, readings =>
     withoutAsking(() => onSaved(readings)),
   );
-  const {draft, ...actions} = useSetDraft({startsChosen: !round, saveSet});
+  const {draft, actions} = useSetDraft({startsChosen: !round, saveSet});
   const isUnsaved = hasUnsavedValues(draft);
   const withoutAsking = useLeaveGuard(isUnsaved);
 
@@ -54,6 +55,17 @@ export const SetTaker = ({windrow, guard, onSaved, round}: Props) => {
       round?.onSkip();
     }
   };
+
+  // Values that a colleague's closing overtook are not thrown away unasked.
+  if (windrow.stage === 'closed' && !isUnsaved) {
+    return (
+      <EmptyState
+        icon="lock-outline"
+        title="This windrow is closed"
+        hint="It takes no more readings."
+      />
+    );
+  }
 
   const previous = round?.measured.slice(-1) ?? [];
   const here = {windrow, readings: keptReadings(draft)};
@@ -74,26 +86,20 @@ export const SetTaker = ({windrow, guard, onSaved, round}: Props) => {
               type="outline"
               title="Skip"
               icon="skip-next"
-              {...guard(skip)}
+              onPress={guard(skip)}
             />
           )}
         </PlaceHeading>
         <ProbeStatus />
         <PositionTiles draft={draft} onChoose={actions.choose} />
-        <ValuesCard
-          key={draft.position}
-          draft={draft}
-          onType={actions.type}
-          onMeasureAgain={actions.measureAgain}
-          onClear={actions.clear}
-        />
+        <ValuesCard key={draft.position} draft={draft} actions={actions} />
         <LastSet windrow={windrow} />
       </ScrollColumn>
       <KeepBar
         draft={draft}
         failure={failure}
-        save={guard(actions.save)}
-        keep={guard(actions.keep)}
+        onSave={guard(actions.save)}
+        onKeep={guard(actions.keep)}
       />
     </AboveKeyboard>
   );

@@ -5,7 +5,7 @@ import {Detail} from '../../../components/Type';
 import {useProbeState, useSampleKind} from '../../../hooks/probe';
 import type {ProbeSample} from '../../../services/probe/sampler';
 import type {ColourName} from '../../../theme/palettes';
-import {isProbeInPosition, type SetDraft} from './setDraft';
+import {keptAt, type SetDraft} from './setDraft';
 
 type NoteProps = {icon: GlyphName; text: string; colour?: ColourName};
 
@@ -39,21 +39,21 @@ export const SourceNote = ({draft}: {draft: SetDraft}) => {
   const kind = useSampleKind();
   const {kept, typed} = draft.slots[draft.position];
 
-  if (kept && !typed) {
+  if (keptAt(draft, draft.position)) {
     return <Note icon="check-circle" colour="successText" text="Kept" />;
   }
   if (kind === 'incomplete' || kind === 'stale') {
     return <Note {...sampleNotes[kind]} />;
+  }
+  if (isConnected && !kept && !draft.isChosen) {
+    const text = `Move the probe to the ${draft.position}`;
+    return <Note {...sampleNotes[kind]} colour="primaryText" text={text} />;
   }
   if (typed) {
     return <Note icon="edit" text="Typed by hand" />;
   }
   if (!isConnected) {
     return <Note icon="edit" text="Type the values" />;
-  }
-  if (!isProbeInPosition(draft)) {
-    const text = `Move the probe to the ${draft.position}`;
-    return <Note {...sampleNotes[kind]} colour="primaryText" text={text} />;
   }
   return <Note {...sampleNotes[kind]} />;
 };

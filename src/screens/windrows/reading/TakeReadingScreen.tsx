@@ -1,4 +1,4 @@
-import {EmptyState, Loaded} from '../../../components/States';
+import {Loaded} from '../../../components/States';
 import {useSite} from '../../../context/AccountContext';
 import {useWindrow} from '../../../hooks/windrows';
 import type {ScreenProps} from '../../../types/routes';
@@ -27,22 +27,14 @@ export const TakeReadingScreen = ({
 
   return (
     <Loaded query={query}>
-      {windrow =>
-        windrow.stage === 'closed' ? (
-          <EmptyState
-            icon="lock-outline"
-            title="This windrow is closed"
-            hint="It takes no more readings."
-          />
-        ) : (
-          <SetTaker
-            key={windrow.id}
-            windrow={windrow}
-            guard={guard}
-            onSaved={readings => finish({windrow, readings})}
-          />
-        )
-      }
+      {windrow => (
+        <SetTaker
+          key={windrow.id}
+          windrow={windrow}
+          guard={guard}
+          onSaved={readings => finish({windrow, readings})}
+        />
+      )}
     </Loaded>
   );
 };

@@ -1,4 +1,3 @@
-import type {Measure} from '../../../../domain/log';
 import {ActionButton} from '../../../components/ActionButton';
 import {Columns} from '../../../components/Row';
 import {Section} from '../../../components/Section';
@@ -6,31 +5,27 @@ import {useProbeState} from '../../../hooks/probe';
 import {LiveValues} from './LiveValues';
 import type {SetDraft} from './setDraft';
 import {SourceNote} from './SourceNote';
+import type {DraftActions} from './useSetDraft';
 
-type Props = {
-  draft: SetDraft;
-  onType: (measure: Measure, text: string) => void;
-  onMeasureAgain: () => void;
-  onClear: () => void;
-};
+type Props = {draft: SetDraft; actions: DraftActions};
 
-export const ValuesCard = ({draft, onType, onMeasureAgain, onClear}: Props) => {
+export const ValuesCard = ({draft, actions}: Props) => {
   const isConnected = useProbeState().status === 'connected';
   const {kept, typed} = draft.slots[draft.position];
   return (
     <Section>
       <SourceNote draft={draft} />
-      <LiveValues draft={draft} onType={onType} />
+      <LiveValues draft={draft} actions={actions} />
       {(kept || typed) && (
         <Columns>
           {isConnected && (
             <ActionButton
               type="outline"
               title={kept ? 'Measure again' : 'Use the probe'}
-              onPress={onMeasureAgain}
+              onPress={actions.measureAgain}
             />
           )}
-          <ActionButton type="outline" title="Clear" onPress={onClear} />
+          <ActionButton type="outline" title="Clear" onPress={actions.clear} />
         </Columns>
       )}
     </Section>

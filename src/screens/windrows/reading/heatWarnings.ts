@@ -1,6 +1,6 @@
 import type {Reading} from '../../../../domain/log';
 import {overheatedReading} from '../../../../domain/overheating';
-import {measuredLabel} from '../../../utils/measuredLabel';
+import {overheatingLabel} from '../../../services/warnings/notices';
 import type {WindrowState} from '../../../utils/windrowState';
 
 export type Measured = {windrow: WindrowState; readings: Reading[]};
@@ -9,7 +9,5 @@ export type Measured = {windrow: WindrowState; readings: Reading[]};
 export const heatWarnings = (sets: Measured[], overheatC: number): string[] =>
   sets.flatMap(({windrow, readings}) => {
     const hottest = overheatedReading(readings, overheatC);
-    return hottest
-      ? `${windrow.placeName} is overheating: ${measuredLabel('tempC', hottest.tempC)}`
-      : [];
+    return hottest ? overheatingLabel(windrow.placeName, hottest.tempC) : [];
   });

@@ -18,10 +18,15 @@ type Slot = {kept?: Reading; typed?: Typed};
 export type SetDraft = {
   slots: Record<Position, Slot>;
   position: Position;
-  /** False where the app moved on by itself: the probe may still be in the last position. */
+  /**
+   * The operator has picked this position or typed into it since coming here.
+   * Where the app moved by itself, the probe may still be somewhere else.
+   */
   isChosen: boolean;
   /** Keep or Save has been refused here, so empty fields show their errors too. */
   isRefused: boolean;
+  /** A live value stands still under the cursor, or it could not be typed over. */
+  cursor?: {measure: Measure; text: string};
 };
 
 export const byHand = {source: 'manual', probeId: null} as const;
@@ -34,7 +39,7 @@ export const emptyDraft = (isChosen: boolean): SetDraft => ({
 });
 
 export const movedTo = (draft: SetDraft, position: Position): SetDraft => ({
-  ...draft,
+  slots: draft.slots,
   position,
   isChosen: false,
   isRefused: false,
@@ -60,11 +65,18 @@ export const withKept = (draft: SetDraft, reading: Reading): SetDraft =>
 
 export const withTyped = (draft: SetDraft, change: Typed): SetDraft => {
   const {kept, typed} = draft.slots[draft.position];
-  return withSlot(draft, draft.position, {kept, typed: {...typed, ...change}});
+  const slot = {kept, typed: {...typed, ...change}};
+  return {...withSlot(draft, draft.position, slot), isChosen: true};
 };
+
+export const withoutCursorIn = (draft: SetDraft, measure: Measure): SetDraft =>
+  draft.cursor?.measure === measure ? {...draft, cursor: undefined} : draft;
 
 export const cleared = (draft: SetDraft): SetDraft =>
   movedTo(withSlot(draft, draft.position, {}), draft.position);
+
+const asShown = ({cursor}: SetDraft, live?: ProbeValues) =>
+  live && cursor ? {...live, [cursor.measure]: cursor.text} : live;
 
 /** What a position's fields hold: typed values over kept ones, or else over live ones. */
 export const valuesAt = (
@@ -73,7 +85,11 @@ export const valuesAt = (
   live?: ProbeValues,
 ) => {
   const {kept, typed} = draft.slots[position];
-  const measured = {position, source: 'probe', ...(kept ?? live)};
+  const measured = {
+    position,
+    source: 'probe',
+    ...(kept ?? asShown(draft, live)),
+  };
   return typed ? {...measured, ...typed, ...byHand} : measured;
 };
 
@@ -100,21 +116,24 @@ export const holdsValues = (draft: SetDraft, position: Position): boolean =>
 export const hasUnsavedValues = (draft: SetDraft): boolean =>
   positions.some(position => holdsValues(draft, position));
 
-export const keptReadings = (draft: SetDraft): Reading[] =>
-  positions.flatMap(position => draft.slots[position].kept ?? []);
+/** A reading that was typed over is open until it is kept again. */
+export const keptAt = (
+  draft: SetDraft,
+  position: Position,
+): Reading | undefined => {
+  const {kept, typed} = draft.slots[position];
+  return typed ? undefined : kept;
+};
 
-/** The operator picked the position or typed into it, so live values belong to it. */
-export const isProbeInPosition = (draft: SetDraft): boolean =>
-  draft.isChosen || holdsValues(draft, draft.position);
+export const keptReadings = (draft: SetDraft): Reading[] =>
+  positions.flatMap(position => keptAt(draft, position) ?? []);
 
 /** The next one up that is not kept yet, or else the next one down. */
 export const nextOpenPosition = (draft: SetDraft): Position | undefined => {
   const here = positions.indexOf(draft.position);
   const upwards = positions.slice(here + 1);
   const downwards = positions.slice(0, here).reverse();
-  return [...upwards, ...downwards].find(
-    position => !draft.slots[position].kept,
-  );
+  return [...upwards, ...downwards].find(position => !keptAt(draft, position));
 };
 
 type CheckedSet = {readings: Reading[]; faultyPosition?: Position};
@@ -122,7 +141,7 @@ type CheckedSet = {readings: Reading[]; faultyPosition?: Position};
 /** The readings that Save would store, and the first position that stands in its way. */
 export const checkSet = (draft: SetDraft, live?: ProbeValues): CheckedSet => {
   const liveAt = (position: Position) =>
-    position === draft.position && isProbeInPosition(draft) ? live : undefined;
+    position === draft.position && draft.isChosen ? live : undefined;
   const checked = positions
     .map(position => valuesAt(draft, position, liveAt(position)))
     .filter(isFilled)

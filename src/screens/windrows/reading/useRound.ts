@@ -1,6 +1,10 @@
 import {useState} from 'react';
 import {today} from '../../../utils/phoneTime';
-import type {PlaceState, WindrowState} from '../../../utils/windrowState';
+import {
+  type PlaceState,
+  windrowsOn,
+  type WindrowState,
+} from '../../../utils/windrowState';
 import {isMeasuredOn} from '../windrowFacts';
 import type {Measured} from './heatWarnings';
 
@@ -12,7 +16,7 @@ export type Round = {
 };
 
 const roundOver = (places: PlaceState[]): Round => {
-  const active = places.flatMap(({windrow}) => windrow ?? []);
+  const active = windrowsOn(places);
   const due = active.filter(windrow => !isMeasuredOn(windrow, today()));
   const ahead = due.length > 0 ? due : active;
   return {active, ahead, measured: [], skipped: []};

@@ -17,6 +17,7 @@ import {
   refusedAt,
   type SetDraft,
   withKept,
+  withoutCursorIn,
   withTyped,
 } from './setDraft';
 
@@ -79,14 +80,21 @@ export const useSetDraft = ({startsChosen, saveSet}: Options) => {
     }
   };
 
-  return {
-    draft,
+  const actions = {
     keep,
     save,
     choose: (position: Position) => listenAfresh(chosenAt(draft, position)),
-    type: (measure: Measure, text: string) =>
-      setDraft(current => withTyped(current, {[measure]: text})),
     clear: () => listenAfresh(cleared(draft)),
     measureAgain: () => listenAfresh(chosenAt(cleared(draft), draft.position)),
+    enterField: (measure: Measure, text: string) =>
+      setDraft(current => ({...current, cursor: {measure, text}})),
+    type: (measure: Measure, text: string) =>
+      setDraft(current => withTyped(current, {[measure]: text})),
+    leaveField: (measure: Measure) =>
+      setDraft(current => withoutCursorIn(current, measure)),
   };
+
+  return {draft, actions};
 };
+
+export type DraftActions = ReturnType<typeof useSetDraft>['actions'];

@@ -1,41 +1,32 @@
-import {useCallback, useEffect, useState, useSyncExternalStore} from 'react';
-import {createStore} from '../../../utils/store';
+import {useRef} from 'react';
 
-export type GuardedButton = {disabled: boolean; onPress: () => void};
-
-export type TapGuard = (action: () => unknown) => GuardedButton;
+/** Makes a button's `onPress` of an action. */
+export type TapGuard = (action: () => unknown) => () => void;
 
 /** Longer than a double tap, and shorter than it takes to move a probe. */
-const restMs = 700;
+export const restMs = 700;
 
 /**
- * Lets a group of buttons rest as the screen opens and after any of them is
- * tapped. A glove often taps twice, and by the second tap the same spot stands
- * for the next position or windrow.
+ * Makes a group of buttons ignore taps just after the screen opens and just
+ * after any of them has acted. A glove often taps twice, and by the second tap
+ * the same spot stands for the next position or windrow.
  */
 export const useTapGuard = (): TapGuard => {
-  // A store and not state: the second tap may come before the next render.
-  const [resting] = useState(() => createStore(true));
-  const disabled = useSyncExternalStore(resting.subscribe, resting.getSnapshot);
+  const isActing = useRef(false);
+  const restingSince = useRef(Date.now());
 
-  const wakeAfterRest = useCallback(() => {
-    setTimeout(() => resting.set(false), restMs);
-  }, [resting]);
-
-  useEffect(wakeAfterRest, [wakeAfterRest]);
-
-  return action => ({
-    disabled,
-    onPress: async () => {
-      if (resting.getSnapshot()) {
-        return;
-      }
-      resting.set(true);
-      try {
-        await action();
-      } finally {
-        wakeAfterRest();
-      }
-    },
-  });
+  return action => async () => {
+    // The distance either way, since the phone's clock can be set back.
+    const isResting = Math.abs(Date.now() - restingSince.current) < restMs;
+    if (isActing.current || isResting) {
+      return;
+    }
+    isActing.current = true;
+    try {
+      await action();
+    } finally {
+      isActing.current = false;
+      restingSince.current = Date.now();
+    }
+  };
 };
