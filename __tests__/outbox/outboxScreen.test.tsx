@@ -10,7 +10,8 @@ import {
   turnRequest,
   waterRequest,
 } from '../../server/__tests__/support/requests';
-import {aYard} from '../care/yard';
+import {keysUnder} from '../../src/services/storage';
+import {aYard, untilAllSent} from '../care/yard';
 import {pickDate, tap, type, untilGone} from '../support/hands';
 import {storeOn} from './storeOn';
 
@@ -145,6 +146,20 @@ describe('a failed entry', () => {
     await untilEmpty();
     expect(await log()).toEqual([]);
   });
+});
+
+it('stops asking to check the outbox once a damaged entry is discarded', async () => {
+  const yard = await aYard();
+  await storeOn(yard, {});
+  const [key] = await keysUnder('outbox/');
+  await AsyncStorage.setItem(key, '{"windrowId":');
+  yard.phone.open();
+  await tap('Check outbox');
+  await tap('Discard what is damaged');
+  await screen.findByText('Discard what is damaged?');
+  await tap('Discard');
+  await untilAllSent();
+  expect(await keysUnder('outbox/')).toEqual([]);
 });
 
 // Phones hold these texts. Add a case for a new format, and never change these.

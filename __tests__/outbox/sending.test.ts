@@ -54,13 +54,13 @@ describe('the sender', () => {
     const outbox = anOutbox({send});
     await outbox.add([newWatering(), newWatering()]);
     await leftIn(outbox);
-    const statuses = [];
+    const reasons = [];
     send.mockImplementation((...request) => {
-      statuses.push(outbox.sender.getSnapshot().status);
+      reasons.push(outbox.sender.getSnapshot().pauseReason);
       return accept(...request);
     });
     await outbox.sendNow();
-    expect(statuses).toEqual(['paused', 'sending']);
+    expect(reasons).toEqual([new NoAnswer().message, null]);
   });
 
   it('sends nothing more once it is closed', async () => {
@@ -130,7 +130,7 @@ describe('when storage fails', () => {
     failStorage('removeMany');
     const outbox = anOutbox();
     await leftIn(outbox);
-    expect(outbox.sender.getSnapshot().reason).toMatch(/Free some space/);
+    expect(outbox.sender.getSnapshot().pauseReason).toMatch(/Free some space/);
   });
 
   it('sends the entries once they can be read again', async () => {
@@ -158,7 +158,14 @@ describe('a damaged entry', () => {
   it('is reported, and left in storage', async () => {
     const outbox = anOutbox();
     await leftIn(outbox);
-    expect(outbox.sender.getSnapshot().status).toBe('unreadable');
+    expect(outbox.condition.getSnapshot()).toBe('damaged');
     expect(await AsyncStorage.getAllKeys()).toEqual([key]);
+  });
+
+  it('takes no other with it when it is discarded', async () => {
+    const outbox = anOutbox({send: noAnswer});
+    await outbox.add([newWatering({litres: 1})]);
+    await outbox.discardDamaged();
+    expect(await litresSentAfterRestart()).toEqual([1]);
   });
 });

@@ -5,8 +5,7 @@ import {
   readingSetRequest,
 } from '../../server/__tests__/support/requests';
 import {readingSetSchema} from '../../domain/log';
-import {storedEntriesOf} from '../../src/services/outbox/storedEntries';
-import {ownerOf} from '../../src/services/storedSession';
+import {storeOn} from '../outbox/storeOn';
 import {pickDate, tap, type} from '../support/hands';
 import {aYard} from './yard';
 
@@ -23,17 +22,12 @@ const editingFailedSet = async () => {
       readings: [fromProbe('bottom'), fromProbe('top')],
     }),
   );
-  const owner = ownerOf({serverUrl: phone.network.url, userId: admin.user.id});
-  await storedEntriesOf(owner).write([
-    {
-      windrowId: windrows[0].id,
-      windrowLabel: 'Row 1',
-      content: {kind: 'reading', ...set},
-      order: 1,
-      failure: null,
-    },
-  ]);
+  await storeOn(
+    {admin, phone, windrow: windrows[0]},
+    {content: {kind: 'reading', ...set}},
+  );
   phone.open();
+  await screen.findByText('Row 1');
   await tap('1 unsent');
   await tap('Edit');
   return yard;
@@ -52,7 +46,7 @@ it('sends a failed set again under its corrected date', async () => {
 it('stores only the position that was changed as manual', async () => {
   const {savedReadings} = await editingFailedSet();
   await pickDate('Date', twoDaysAgo);
-  await type('Temperature', '58,5');
+  await type('Temperature, top', '58,5');
   await tap('Save');
   expect(await savedReadings()).toMatchObject([
     {position: 'bottom', tempC: 64.2, source: 'probe', probeId: 'P-07'},
@@ -60,9 +54,22 @@ it('stores only the position that was changed as manual', async () => {
   ]);
 });
 
+it('refuses a date that is still in the future', async () => {
+  await editingFailedSet();
+  await tap('Save');
+  expect(await screen.findByText(/^This is in the future/)).toBeVisible();
+});
+
+it('refuses a date before the build day', async () => {
+  await editingFailedSet();
+  await pickDate('Date', new Date(daysAgo(90)));
+  await tap('Save');
+  expect(await screen.findByText(/before W-.* was built/)).toBeVisible();
+});
+
 it('refuses a value out of range at its field', async () => {
   await editingFailedSet();
-  await type('Temperature', '585');
+  await type('Temperature, top', '585');
   await tap('Save');
   expect(
     await screen.findByText('Must be between -20 and 100 °C'),

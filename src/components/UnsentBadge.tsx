@@ -1,16 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
 import {useOnline} from '../context/ConnectionContext';
-import {useSenderState, useUnsentEntries} from '../context/OutboxContext';
+import {useOutboxCondition, useUnsentEntries} from '../context/OutboxContext';
 import {Tag} from './Tag';
 import {Touch} from './Touch';
 
 const UnsentTag = () => {
   const unsent = useUnsentEntries();
-  const {status} = useSenderState();
+  const condition = useOutboxCondition();
   const isOnline = useOnline();
 
-  if (status === 'unreadable') {
+  if (condition !== 'sound') {
     return <Tag tone="error" icon="error-outline" text="Check outbox" />;
   }
   if (unsent.some(entry => entry.failure)) {

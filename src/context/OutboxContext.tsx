@@ -57,6 +57,11 @@ export const useUnsentEntries = () => {
   return useSyncExternalStore(entries.subscribe, entries.getSnapshot);
 };
 
+export const useOutboxCondition = () => {
+  const {condition} = useOutbox();
+  return useSyncExternalStore(condition.subscribe, condition.getSnapshot);
+};
+
 export const useSenderState = () => {
   const {sender} = useOutbox();
   return useSyncExternalStore(sender.subscribe, sender.getSnapshot);

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import {inBatches} from '../utils/inBatches';
 
 // JSON in the phone's storage. A failed read rejects: it never passes for "nothing stored".
 
@@ -14,17 +15,9 @@ export const keysUnder = async (prefix: string): Promise<string[]> =>
 // Up to Android 11, one query takes at most 999 keys.
 const keysPerQuery = 500;
 
-const inBatches = (keys: string[]): string[][] => {
-  const batches = [];
-  for (let start = 0; start < keys.length; start += keysPerQuery) {
-    batches.push(keys.slice(start, start + keysPerQuery));
-  }
-  return batches;
-};
-
 export const readUnder = async <Value>(prefix: string) => {
   const stored: {key: string; value: Value}[] = [];
-  for (const batch of inBatches(await keysUnder(prefix))) {
+  for (const batch of inBatches(await keysUnder(prefix), keysPerQuery)) {
     const texts = await AsyncStorage.getMany(batch);
     for (const [key, text] of Object.entries(texts)) {
       if (text) {
@@ -36,7 +29,7 @@ export const readUnder = async <Value>(prefix: string) => {
 };
 
 export const removeStored = async (keys: string[]) => {
-  for (const batch of inBatches(keys)) {
+  for (const batch of inBatches(keys, keysPerQuery)) {
     await AsyncStorage.removeMany(batch);
   }
 };

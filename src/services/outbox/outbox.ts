@@ -12,6 +12,7 @@ export const createOutbox = ({
 
   return {
     entries: queue.entries,
+    condition: queue.condition,
     sender: state,
     sendNow,
     open,
@@ -29,6 +30,7 @@ export const createOutbox = ({
       void sendNow();
     },
     discard: (entry: UnsentEntry) => queue.remove([entry.content.id]),
+    discardDamaged: queue.discardDamaged,
   };
 };
 

@@ -5,6 +5,9 @@ import {
   type UnsentEntry,
 } from './storedEntries';
 
+/** `damaged`: some entries cannot be read. `unreadable`: the storage itself cannot. */
+type Condition = 'sound' | 'damaged' | 'unreadable';
+
 const explainFailedWrite = () => {
   throw new Error(
     'This could not be stored on the phone. Free some space and try again',
@@ -15,7 +18,9 @@ const explainFailedWrite = () => {
 export const createQueue = (owner: string) => {
   const stored = storedEntriesOf(owner);
   const entries = createStore<UnsentEntry[]>([]);
-  let loading: Promise<boolean> | undefined;
+  const condition = createStore<Condition>('sound');
+  let loading: Promise<void> | undefined;
+  let damagedIds: string[] = [];
   let lastOrder = 0;
 
   const allBut = (ids: string[]) => {
@@ -35,10 +40,23 @@ export const createQueue = (owner: string) => {
     show(changed);
   };
 
+  const remove = async (ids: string[]) => {
+    await stored.remove(ids).catch(explainFailedWrite);
+    entries.set(allBut(ids));
+  };
+
   const read = async () => {
-    const {readable, isWhole} = await stored.readAll();
-    show(readable);
-    return isWhole;
+    try {
+      const found = await stored.readAll();
+      show(found.readable);
+      damagedIds = found.damagedIds;
+      condition.set(damagedIds.length > 0 ? 'damaged' : 'sound');
+    } catch {
+      condition.set('unreadable');
+      throw new Error(
+        'The outbox could not be read. Restart the phone, and do not remove the app or its data',
+      );
+    }
   };
 
   // The clock can be set back, and the list lacks what is unreadable or still being written.
@@ -50,10 +68,16 @@ export const createQueue = (owner: string) => {
 
   return {
     entries,
+    condition,
     write,
-    /** Lists what can be read from storage, and resolves to whether that was all. */
+    remove,
+    pending: () =>
+      entries.getSnapshot().filter(entry => entry.failure === null),
+    /** Reads the storage once, and again for as long as some of it cannot be read. */
     load: () => {
-      loading = read();
+      if (!loading || condition.getSnapshot() !== 'sound') {
+        loading = read();
+      }
       return loading;
     },
     /** Puts entries behind all the others, also those that are still being read. */
@@ -63,9 +87,12 @@ export const createQueue = (owner: string) => {
         added.map(entry => ({...entry, order: nextOrder(), failure: null})),
       );
     },
-    remove: async (ids: string[]) => {
-      await stored.remove(ids).catch(explainFailedWrite);
-      entries.set(allBut(ids));
+    /** Removes only what the latest read could not make out. */
+    discardDamaged: async () => {
+      await remove(damagedIds);
+      if (condition.getSnapshot() === 'damaged') {
+        condition.set('sound');
+      }
     },
   };
 };

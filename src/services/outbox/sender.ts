@@ -1,26 +1,25 @@
-import type {LogContent, LogEntry} from '../../../domain/log';
+import type {LogEntry} from '../../../domain/log';
+import {inBatches} from '../../utils/inBatches';
 import {messageOf} from '../../utils/messageOf';
 import {createStore} from '../../utils/store';
-import {NoAnswer, Refused} from '../backend/failures';
+import {Refused} from '../backend/failures';
+import {answerFor, type Send} from './answerFor';
 import type {Queue} from './queue';
 import type {UnsentEntry} from './storedEntries';
 
-type Standing =
-  | {status: 'idle' | 'sending' | 'unreadable'}
-  | {status: 'paused'; reason: string};
-
-/** A problem stands until a later try gets through, so that its message does not blink. */
-export type SenderState = Standing & {isBusy: boolean};
+type SenderState = {
+  isBusy: boolean;
+  /** Stands until a later try gets through, so that its message does not blink. */
+  pauseReason: string | null;
+};
 
 export type SenderOptions = {
-  send: (windrowId: string, content: LogContent) => Promise<LogEntry>;
+  send: Send;
   /** Called just before these leave the outbox. */
   onSent: (entries: LogEntry[]) => void;
   /** Called when sending stops, if the server answered for anything. */
   onSendingEnded: () => void;
 };
-
-const sending: SenderState = {status: 'sending', isBusy: true};
 
 export const retryAfterMs = 10_000;
 
@@ -28,44 +27,18 @@ export const retryAfterMs = 10_000;
 // left. With an update for each entry, a long queue would take quadratic time.
 const maxUpdatesPerPass = 10;
 
-const inBatches = (entries: UnsentEntry[]): UnsentEntry[][] => {
-  const size = Math.ceil(entries.length / maxUpdatesPerPass);
-  const batches = [];
-  for (let start = 0; start < entries.length; start += size) {
-    batches.push(entries.slice(start, start + size));
-  }
-  return batches;
-};
+const batchesOf = (entries: UnsentEntry[]) =>
+  inBatches(entries, Math.ceil(entries.length / maxUpdatesPerPass));
 
 /** Sends a queue's pending entries: one at a time, oldest first. */
 export const createSender = (
   queue: Queue,
   {send, onSent, onSendingEnded}: SenderOptions,
 ) => {
-  const state = createStore<SenderState>({status: 'idle', isBusy: false});
+  const state = createStore<SenderState>({isBusy: false, pauseReason: null});
   let isOpen = false;
-  let isAllRead = false;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let hasAnswers = false;
-
-  const pending = () =>
-    queue.entries.getSnapshot().filter(entry => entry.failure === null);
-
-  /** The server's answer for an entry. Throws if the entry has to stay pending. */
-  const answerFor = async ({windrowId, content}: UnsentEntry) => {
-    try {
-      const saved = await send(windrowId, content);
-      if (saved.id !== content.id) {
-        throw new NoAnswer();
-      }
-      return saved;
-    } catch (error) {
-      if (error instanceof Refused && error.isFinal) {
-        return error;
-      }
-      throw error;
-    }
-  };
 
   // If the app is closed before this, the entries go again and the server answers as before.
   const record = async (sent: LogEntry[], failed: UnsentEntry[]) => {
@@ -88,7 +61,7 @@ export const createSender = (
         if (!isOpen) {
           return;
         }
-        const answer = await answerFor(entry);
+        const answer = await answerFor(entry, send);
         if (answer instanceof Refused) {
           failed.push({...entry, failure: answer.message});
         } else {
@@ -100,10 +73,11 @@ export const createSender = (
     }
   };
 
-  const stop = (outcome: Standing) => {
-    const standing: Standing = isAllRead ? outcome : {status: 'unreadable'};
-    state.set({...standing, isBusy: false});
-    if (isOpen && standing.status !== 'idle') {
+  const stop = (pauseReason: string | null) => {
+    state.set({isBusy: false, pauseReason});
+    const isDone =
+      pauseReason === null && queue.condition.getSnapshot() === 'sound';
+    if (isOpen && !isDone) {
       retryTimer = setTimeout(sendNow, retryAfterMs);
     }
     if (hasAnswers) {
@@ -113,23 +87,23 @@ export const createSender = (
   };
 
   const sendNow = async () => {
-    const before = state.getSnapshot();
-    if (!isOpen || before.isBusy) {
+    const {isBusy, pauseReason} = state.getSnapshot();
+    if (!isOpen || isBusy) {
       return;
     }
     clearTimeout(retryTimer);
-    state.set(before.status === 'idle' ? sending : {...before, isBusy: true});
+    state.set({isBusy: true, pauseReason});
     try {
-      isAllRead ||= await queue.load();
-      while (isOpen && pending().length > 0) {
-        for (const batch of inBatches(pending())) {
+      await queue.load();
+      while (isOpen && queue.pending().length > 0) {
+        for (const batch of batchesOf(queue.pending())) {
           await sendBatch(batch);
-          state.set(sending);
+          state.set({isBusy: true, pauseReason: null});
         }
       }
-      stop({status: 'idle'});
+      stop(null);
     } catch (error) {
-      stop({status: 'paused', reason: messageOf(error)});
+      stop(messageOf(error));
     }
   };
 

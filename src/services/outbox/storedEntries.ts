@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type {LogContent} from '../../../domain/log';
-import {keysUnder, readStored} from '../storage';
+import {keysUnder, readStored, removeStored} from '../storage';
 
 export type NewEntry = {
   windrowId: string;
@@ -17,20 +17,23 @@ export type UnsentEntry = NewEntry & {
   failure: string | null;
 };
 
-/** Reads each by itself, so that a damaged entry hides no other. */
-const readEach = async (keys: string[]) => {
-  const values = await Promise.all(
-    keys.map(key => readStored<UnsentEntry>(key).catch(() => null)),
-  );
-  const readable = values.filter(value => value !== null);
-  return {readable, isWhole: readable.length === keys.length};
-};
-
 /** One owner's entries in the phone's storage, each under a key of its own. */
 export const storedEntriesOf = (owner: string) => {
   const prefix = `outbox/1/${owner}/`;
   return {
-    readAll: async () => readEach(await keysUnder(prefix)),
+    /** Reads each by itself, so that a damaged entry hides no other. */
+    readAll: async () => {
+      const keys = await keysUnder(prefix);
+      const entries = await Promise.all(
+        keys.map(key => readStored<UnsentEntry>(key).catch(() => null)),
+      );
+      return {
+        readable: entries.filter(entry => entry !== null),
+        damagedIds: keys
+          .filter((_key, index) => entries[index] === null)
+          .map(key => key.slice(prefix.length)),
+      };
+    },
     write: (entries: UnsentEntry[]) =>
       AsyncStorage.setMany(
         Object.fromEntries(
@@ -40,7 +43,6 @@ export const storedEntriesOf = (owner: string) => {
           ]),
         ),
       ),
-    remove: (ids: string[]) =>
-      AsyncStorage.removeMany(ids.map(id => prefix + id)),
+    remove: (ids: string[]) => removeStored(ids.map(id => prefix + id)),
   };
 };

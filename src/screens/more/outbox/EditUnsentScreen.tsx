@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import type {CareAction} from '../../../../domain/log';
+import type {LogContent} from '../../../../domain/log';
 import {Banner} from '../../../components/Banner';
 import {EmptyState} from '../../../components/States';
 import {useOutbox, useUnsentEntries} from '../../../context/OutboxContext';
@@ -10,27 +10,23 @@ import {TurnForm} from '../../windrows/care/TurnForm';
 import {WaterForm} from '../../windrows/care/WaterForm';
 import {UnsentSetForm} from '../../windrows/reading/UnsentSetForm';
 
-const UnsentCareForm = ({
-  entry,
-  care,
-}: {
-  entry: UnsentEntry;
-  care: CareAction;
-}) => {
+const UnsentForm = ({entry}: {entry: UnsentEntry}) => {
+  const {windrowId, windrowLabel, content, failure} = entry;
   const outbox = useOutbox();
   const form = {
-    title: entry.windrowLabel,
-    windrow: useWindrow(entry.windrowId).data,
-    above: entry.failure !== null && (
-      <Banner tone="error" text={entry.failure} />
-    ),
-    save: (edited: CareAction) => outbox.retry(entry, edited),
+    title: windrowLabel,
+    windrow: useWindrow(windrowId).data,
+    above: failure !== null && <Banner tone="error" text={failure} />,
+    save: (edited: LogContent) => outbox.retry(entry, edited),
   };
-  return care.kind === 'turn' ? (
-    <TurnForm {...form} values={care} />
-  ) : (
-    <WaterForm {...form} values={care} />
-  );
+  switch (content.kind) {
+    case 'reading':
+      return <UnsentSetForm {...form} values={content} />;
+    case 'turn':
+      return <TurnForm {...form} values={content} />;
+    case 'water':
+      return <WaterForm {...form} values={content} />;
+  }
 };
 
 export const EditUnsentScreen = ({route}: ScreenProps<'EditUnsent'>) => {
@@ -51,9 +47,5 @@ export const EditUnsentScreen = ({route}: ScreenProps<'EditUnsent'>) => {
       />
     );
   }
-  return entry.content.kind === 'reading' ? (
-    <UnsentSetForm entry={entry} />
-  ) : (
-    <UnsentCareForm entry={entry} care={entry.content} />
-  );
+  return <UnsentForm entry={entry} />;
 };

@@ -1,9 +1,13 @@
 import {FlatList, StyleSheet} from 'react-native';
 import {useColumnStyle} from '../../../components/ScrollScreen';
 import {EmptyState} from '../../../components/States';
-import {useSenderState, useUnsentEntries} from '../../../context/OutboxContext';
+import {
+  useOutboxCondition,
+  useUnsentEntries,
+} from '../../../context/OutboxContext';
 import {sizes} from '../../../theme/sizes';
 import {Counters} from './Counters';
+import {DamageBanner} from './DamageBanner';
 import {SenderCard} from './SenderCard';
 import {UnsentCard} from './UnsentCard';
 
@@ -17,7 +21,7 @@ const allSent = (
 
 export const OutboxScreen = () => {
   const unsent = useUnsentEntries();
-  const {status} = useSenderState();
+  const condition = useOutboxCondition();
   const failed = unsent.filter(entry => entry.failure !== null);
   const pending = unsent.filter(entry => entry.failure === null);
   return (
@@ -29,14 +33,15 @@ export const OutboxScreen = () => {
       contentContainerStyle={useColumnStyle()}
       ListHeaderComponent={
         <>
-          {status !== 'unreadable' && (
+          {condition === 'damaged' && <DamageBanner />}
+          {condition !== 'unreadable' && (
             <Counters pending={pending.length} failed={failed.length} />
           )}
           <SenderCard />
         </>
       }
       ListHeaderComponentStyle={styles.header}
-      ListEmptyComponent={status === 'idle' ? allSent : null}
+      ListEmptyComponent={condition === 'sound' ? allSent : null}
     />
   );
 };

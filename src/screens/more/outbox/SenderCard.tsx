@@ -10,32 +10,24 @@ import {useSession} from '../../../context/SessionContext';
 export const SenderCard = () => {
   const {session} = useSession();
   const {sendNow} = useOutbox();
-  const sender = useSenderState();
+  const {isBusy, pauseReason} = useSenderState();
   return (
     <Section>
       <ItemRow icon="dns" title="Server" detail={session?.serverUrl} />
       <ActionButton
         title="Send now"
         icon="cloud-upload"
-        busy={sender.isBusy}
-        disabled={sender.status === 'idle'}
+        busy={isBusy}
+        disabled={!isBusy && pauseReason === null}
         onPress={sendNow}
       />
-      {sender.status === 'paused' && (
+      {pauseReason !== null && (
         <Banner
           tone="caution"
           icon="pause-circle-outline"
           text="Sending is paused">
           <Detail colour="cautionText">
-            {sender.reason}. Nothing is lost, and the app keeps trying.
-          </Detail>
-        </Banner>
-      )}
-      {sender.status === 'unreadable' && (
-        <Banner tone="error" text="The outbox could not be read in full">
-          <Detail colour="errorText">
-            Unsent entries may be missing from this list. Restart the phone, and
-            do not remove the app or its data.
+            {pauseReason}. Nothing is lost, and the app keeps trying.
           </Detail>
         </Banner>
       )}

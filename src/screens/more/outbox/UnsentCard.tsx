@@ -3,17 +3,14 @@ import {memo} from 'react';
 import {timeOf} from '../../../../domain/log';
 import {ActionButton} from '../../../components/ActionButton';
 import {Banner} from '../../../components/Banner';
-import {LogContentSummary} from '../../../components/LogContentSummary';
 import {Columns} from '../../../components/Row';
 import {Section} from '../../../components/Section';
-import {Tag} from '../../../components/Tag';
-import {useUser} from '../../../context/AccountContext';
 import {type Question, useConfirm} from '../../../context/ConfirmContext';
 import {useOutbox} from '../../../context/OutboxContext';
 import {useAction} from '../../../hooks/useAction';
 import type {UnsentEntry} from '../../../services/outbox/storedEntries';
 import {momentLabel} from '../../../utils/phoneTime';
-import {EntryHeading} from '../../windrows/EntryHeading';
+import {UnsentSummary} from '../../windrows/UnsentSummary';
 
 type Props = {entry: UnsentEntry};
 
@@ -59,14 +56,7 @@ export const UnsentCard = memo(({entry}: Props) => {
   const {content, windrowLabel, failure} = entry;
   return (
     <Section title={windrowLabel}>
-      <EntryHeading content={content} userName={useUser().name}>
-        {failure === null ? (
-          <Tag tone="caution" icon="schedule" text="Pending" />
-        ) : (
-          <Tag tone="error" icon="error-outline" text="Failed" />
-        )}
-      </EntryHeading>
-      <LogContentSummary content={content} />
+      <UnsentSummary content={content} hasFailed={failure !== null} />
       {failure !== null && (
         <>
           <Banner tone="error" text={failure} />

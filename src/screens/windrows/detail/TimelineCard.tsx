@@ -6,13 +6,13 @@ import {ActionButton} from '../../../components/ActionButton';
 import {Banner} from '../../../components/Banner';
 import {LogContentSummary} from '../../../components/LogContentSummary';
 import {Section} from '../../../components/Section';
-import {Tag} from '../../../components/Tag';
 import {Touch} from '../../../components/Touch';
 import {Detail} from '../../../components/Type';
 import {useUser} from '../../../context/AccountContext';
 import {momentLabel} from '../../../utils/phoneTime';
 import type {TimelineEntry} from '../../../utils/timeline';
 import {EntryHeading} from '../EntryHeading';
+import {UnsentSummary} from '../UnsentSummary';
 
 const StrikeLink = ({entry}: {entry: LogEntry}) => {
   const navigation = useNavigation();
@@ -47,14 +47,7 @@ const UnsentCard = ({entry}: {entry: TimelineEntry}) => {
   const navigation = useNavigation();
   return (
     <Section>
-      <EntryHeading content={entry} userName={useUser().name}>
-        {entry.status === 'failed' ? (
-          <Tag tone="error" icon="error-outline" text="Failed" />
-        ) : (
-          <Tag tone="caution" icon="schedule" text="Pending" />
-        )}
-      </EntryHeading>
-      <LogContentSummary content={entry} />
+      <UnsentSummary content={entry} hasFailed={entry.status === 'failed'} />
       {entry.status === 'failed' && (
         <Banner tone="error" text={entry.failure}>
           <ActionButton

@@ -1,24 +1,23 @@
+import type {ReactNode} from 'react';
 import type {Control} from 'react-hook-form';
 import type * as z from 'zod';
 import {
+  type LogContent,
   type Measure,
   measureLabels,
   measures,
   type Position,
-  positionLabels,
   type Reading,
   type ReadingSet,
   readingSetSchema,
 } from '../../../../domain/log';
-import {Banner} from '../../../components/Banner';
 import {FormScreen} from '../../../components/form/FormScreen';
 import {MomentField} from '../../../components/form/MomentField';
 import {NumberField} from '../../../components/form/TextField';
 import {Columns} from '../../../components/Row';
-import {Heading} from '../../../components/Type';
-import {useOutbox} from '../../../context/OutboxContext';
 import {useCheckedForm} from '../../../hooks/useCheckedForm';
-import type {UnsentEntry} from '../../../services/outbox/storedEntries';
+import type {WindrowState} from '../../../utils/windrowState';
+import {entryMomentField} from '../entryMoment';
 import {byHand} from './setDraft';
 
 type PositionProps = {
@@ -32,14 +31,13 @@ const PositionFields = ({control, index, position}: PositionProps) => {
     <NumberField
       control={control}
       name={`readings.${index}.${measure}`}
-      label={measureLabels[measure].name}
+      label={`${measureLabels[measure].name}, ${position}`}
       unit={measureLabels[measure].unit}
       signed={measure === 'tempC'}
     />
   );
   return (
     <>
-      <Heading role="heading">{positionLabels[position]}</Heading>
       <Columns>
         {fieldFor('tempC')}
         {fieldFor('co2Pct')}
@@ -57,31 +55,33 @@ const markIfChanged = (edited: Reading, original?: Reading): Reading =>
     ? edited
     : {...edited, ...byHand};
 
-/** Edits a reading set that the server turned down, and sends it again. */
-export const UnsentSetForm = ({entry}: {entry: UnsentEntry}) => {
-  const {content, failure, windrowLabel} = entry;
-  const originals = content.kind === 'reading' ? content.readings : [];
-  const outbox = useOutbox();
-  const form = useCheckedForm(readingSetSchema, content);
+type Props = {
+  title: string;
+  /** Absent if the phone does not know it. */
+  windrow: WindrowState | undefined;
+  values: ReadingSet;
+  save: (edited: LogContent) => Promise<void>;
+  above: ReactNode;
+};
 
-  const retry = (edited: ReadingSet) =>
-    outbox.retry(entry, {
+/** Edits a reading set that the server turned down. */
+export const UnsentSetForm = ({windrow, values, save, ...screen}: Props) => {
+  const takenAt = entryMomentField(windrow ? [windrow] : []);
+  const form = useCheckedForm(readingSetSchema.extend({takenAt}), values);
+
+  const saveSet = (edited: ReadingSet) =>
+    save({
       ...edited,
       kind: 'reading',
       readings: edited.readings.map((reading, index) =>
-        markIfChanged(reading, originals[index]),
+        markIfChanged(reading, values.readings[index]),
       ),
     });
 
   return (
-    <FormScreen
-      form={form}
-      title={windrowLabel}
-      above={failure !== null && <Banner tone="error" text={failure} />}
-      save={retry}
-      worksOffline>
+    <FormScreen {...screen} form={form} save={saveSet} worksOffline>
       <MomentField control={form.control} name="takenAt" label="Date" />
-      {originals.map(({position}, index) => (
+      {values.readings.map(({position}, index) => (
         <PositionFields
           key={position}
           control={form.control}
