@@ -37,7 +37,7 @@ const StageForm = ({windrow}: {windrow: Windrow}) => {
         label="Volume"
         icon="landscape"
         unit="m³"
-        hint="A windrow shrinks as it rots. Enter what it holds now"
+        hint="What it holds now, after shrinking"
       />
     </FormScreen>
   );

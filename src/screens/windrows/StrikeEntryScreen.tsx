@@ -1,6 +1,6 @@
 import {reasonSchema} from '../../../domain/fields';
 import {FormScreen} from '../../components/form/FormScreen';
-import {TextField} from '../../components/form/TextField';
+import {ReasonField} from '../../components/form/ReasonField';
 import {LogContentSummary} from '../../components/LogContentSummary';
 import {Section} from '../../components/Section';
 import {Detail} from '../../components/Type';
@@ -25,13 +25,7 @@ export const StrikeEntryScreen = ({route}: ScreenProps<'StrikeEntry'>) => {
           <LogContentSummary content={entry} />
         </Section>
       }>
-      <TextField
-        control={form.control}
-        name="reason"
-        label="Reason"
-        icon="notes"
-        input={{multiline: true}}
-      />
+      <ReasonField control={form.control} name="reason" />
       <Detail>
         The entry stays in the log with your name and reason. It no longer
         counts for the charts, warnings or hygiene. This cannot be undone.

@@ -6,7 +6,7 @@ import {useOverview, useWindrow} from '../../../hooks/windrows';
 import type {ScreenProps} from '../../../types/routes';
 import {showDone} from '../../../utils/toasts';
 import {windrowLabel} from '../../../utils/windrowLabel';
-import type {WindrowState} from '../../../utils/windrowState';
+import {windrowsOn, type WindrowState} from '../../../utils/windrowState';
 import {SharedTurnForm} from './SharedTurnForm';
 import {TurnForm} from './TurnForm';
 
@@ -30,12 +30,7 @@ const ForOne = ({windrowId, machine, save}: Props & {windrowId: string}) => (
 
 const ForSeveral = (props: Props) => (
   <Loaded query={useOverview()}>
-    {places => (
-      <SharedTurnForm
-        {...props}
-        windrows={places.flatMap(({windrow}) => windrow ?? [])}
-      />
-    )}
+    {places => <SharedTurnForm {...props} windrows={windrowsOn(places)} />}
   </Loaded>
 );
 

@@ -2,10 +2,10 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import type {Turn} from '../../../../domain/log';
 import {ActionButton} from '../../../components/ActionButton';
-import {Banner} from '../../../components/Banner';
 import {BottomBar} from '../../../components/BottomBar';
+import {FormProblem} from '../../../components/form/FormProblem';
 import {Columns} from '../../../components/Row';
-import {AboveKeyboard, ScrollColumn} from '../../../components/ScrollScreen';
+import {AboveKeyboard} from '../../../components/ScrollScreen';
 import {Section} from '../../../components/Section';
 import {useLeaveGuard} from '../../../hooks/useLeaveGuard';
 import {messageOf} from '../../../utils/messageOf';
@@ -27,7 +27,10 @@ export const SharedTurnForm = ({windrows, machine, save}: Props) => {
   const turned = windrows.filter(({id}) => tickedIds.includes(id));
   const form = useTurnForm(turned, {machine});
   const {errors, isDirty, isSubmitting} = form.formState;
-  const withoutAsking = useLeaveGuard(isDirty || turned.length > 0);
+  const withoutAsking = useLeaveGuard(
+    isDirty || turned.length > 0,
+    isSubmitting,
+  );
 
   const submit = form.handleSubmit(async turn => {
     try {
@@ -40,22 +43,19 @@ export const SharedTurnForm = ({windrows, machine, save}: Props) => {
 
   return (
     <AboveKeyboard>
-      <ScrollColumn>
-        <Section>
-          <TurnFields control={form.control} />
-        </Section>
-        <WindrowChecklist
-          windrows={windrows}
-          tickedIds={tickedIds}
-          onChange={setTickedIds}
-        />
-      </ScrollColumn>
+      <WindrowChecklist
+        windrows={windrows}
+        tickedIds={tickedIds}
+        onChange={setTickedIds}
+        above={
+          <Section>
+            <TurnFields control={form.control} />
+          </Section>
+        }
+      />
       <BottomBar>
         {Object.keys(errors).length > 0 && (
-          <Banner
-            tone="error"
-            text={errors.root?.message ?? 'Check the marked fields at the top'}
-          />
+          <FormProblem failure={errors.root?.message} />
         )}
         <Columns>
           <ActionButton

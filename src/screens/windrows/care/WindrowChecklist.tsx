@@ -1,28 +1,43 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import type {ReactNode} from 'react';
+import {FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {ActionButton} from '../../../components/ActionButton';
 import {CheckRow} from '../../../components/CheckRow';
-import {Section} from '../../../components/Section';
-import {Detail} from '../../../components/Type';
+import {ListHeading} from '../../../components/list/ListHeading';
+import {useColumnStyle} from '../../../components/ScrollScreen';
+import {EmptyState} from '../../../components/States';
 import {sizes} from '../../../theme/sizes';
+import {usePalette} from '../../../theme/usePalette';
 import type {WindrowState} from '../../../utils/windrowState';
 
 type Props = {
   windrows: WindrowState[];
   tickedIds: string[];
   onChange: (tickedIds: string[]) => void;
+  /** Scrolls with the list. */
+  above: ReactNode;
 };
 
 /** How much of a name fits beside a checkbox in half of a small phone. */
 const lettersInHalf = 11;
 
-export const WindrowChecklist = ({windrows, tickedIds, onChange}: Props) => {
+const useColumnCount = (windrows: WindrowState[]) => {
   const {width, fontScale} = useWindowDimensions();
-  const fitTwoAbreast =
-    width >= sizes.contentWidth ||
-    windrows.every(
-      ({placeName, name}) =>
-        Math.max(placeName.length, name.length) * fontScale <= lettersInHalf,
-    );
+  const areNamesShort = windrows.every(
+    ({placeName, name}) =>
+      Math.max(placeName.length, name.length) * fontScale <= lettersInHalf,
+  );
+  return areNamesShort || width >= sizes.contentWidth ? 2 : 1;
+};
+
+export const WindrowChecklist = ({
+  windrows,
+  tickedIds,
+  onChange,
+  above,
+}: Props) => {
+  const {card, border} = usePalette();
+  const columnStyle = useColumnStyle();
+  const columns = useColumnCount(windrows);
   const allIds = windrows.map(({id}) => id);
   const areAllTicked = allIds.every(id => tickedIds.includes(id));
 
@@ -33,39 +48,63 @@ export const WindrowChecklist = ({windrows, tickedIds, onChange}: Props) => {
 
   if (windrows.length === 0) {
     return (
-      <Section title="No windrows to turn">
-        <Detail>Build one on the Windrows tab first.</Detail>
-      </Section>
+      <EmptyState
+        icon="landscape"
+        title="No windrows to turn"
+        hint="Build one on the Windrows tab first."
+      />
     );
   }
   return (
-    <Section
-      title="Which windrows?"
-      aside={
-        <ActionButton
-          type="clear"
-          title={areAllTicked ? 'Select none' : 'Select all'}
-          onPress={() => onChange(areAllTicked ? [] : allIds)}
-        />
-      }>
-      <View style={styles.grid}>
-        {windrows.map(({id, placeName, name}) => (
-          <View key={id} style={fitTwoAbreast ? styles.half : styles.whole}>
-            <CheckRow
-              label={placeName}
-              detail={name}
-              checked={tickedIds.includes(id)}
-              onChange={isTicked => tick(id, isTicked)}
+    <FlatList
+      key={columns}
+      data={windrows}
+      numColumns={columns}
+      columnWrapperStyle={columns > 1 ? styles.pair : undefined}
+      contentContainerStyle={columnStyle}
+      keyboardShouldPersistTaps="handled"
+      // Android would take the focus from a field that scrolls out of sight.
+      removeClippedSubviews={false}
+      ListHeaderComponent={
+        <>
+          {above}
+          <ListHeading title="Which windrows?">
+            <ActionButton
+              type="clear"
+              title={areAllTicked ? 'Select none' : 'Select all'}
+              onPress={() => onChange(areAllTicked ? [] : allIds)}
             />
-          </View>
-        ))}
-      </View>
-    </Section>
+          </ListHeading>
+        </>
+      }
+      ListHeaderComponentStyle={styles.header}
+      renderItem={({item: {id, placeName, name}}) => (
+        <View
+          style={[
+            styles.tile,
+            columns > 1 && styles.half,
+            {backgroundColor: card, borderColor: border},
+          ]}>
+          <CheckRow
+            label={placeName}
+            detail={name}
+            checked={tickedIds.includes(id)}
+            onChange={isTicked => tick(id, isTicked)}
+          />
+        </View>
+      )}
+    />
   );
 };
 
 const styles = StyleSheet.create({
-  grid: {flexDirection: 'row', flexWrap: 'wrap', rowGap: sizes.gap},
-  half: {width: '50%', paddingRight: sizes.gap},
-  whole: {width: '100%'},
+  header: {gap: sizes.gap},
+  pair: {justifyContent: 'space-between'},
+  half: {width: '48.5%'},
+  tile: {
+    paddingHorizontal: sizes.gap,
+    paddingVertical: 4,
+    borderWidth: 1,
+    borderRadius: sizes.radius,
+  },
 });

@@ -8,7 +8,6 @@ import {useTimeline} from '../../../hooks/log';
 import {useWindrow} from '../../../hooks/windrows';
 import {Refused} from '../../../services/backend/failures';
 import type {ScreenProps} from '../../../types/routes';
-import {windrowLabel} from '../../../utils/windrowLabel';
 import {Composition} from './Composition';
 import {LastReadings} from './LastReadings';
 import {LogActions} from './LogActions';
@@ -60,7 +59,7 @@ export const WindrowDetailScreen = ({
   navigation,
 }: ScreenProps<'WindrowDetail'>) => {
   const query = useWindrow(route.params.windrowId);
-  const title = query.data && windrowLabel(query.data);
+  const title = query.data?.name;
 
   useEffect(() => {
     if (title) {

@@ -5,10 +5,10 @@ import {quantityLabel} from '../../../../domain/quantities';
 import type {Windrow} from '../../../../domain/windrows';
 import {OnlineButton} from '../../../components/ActionButton';
 import {ItemRow} from '../../../components/list/Item';
-import {Fill, Row} from '../../../components/Row';
+import {Row} from '../../../components/Row';
 import {Section} from '../../../components/Section';
 import {StageTag} from '../../../components/StageTag';
-import {Body, Caption, Detail, Figure} from '../../../components/Type';
+import {Body, Caption} from '../../../components/Type';
 import {useToday} from '../../../hooks/useToday';
 import {ageLabel} from '../windrowFacts';
 
@@ -46,14 +46,9 @@ export const WindrowSummary = ({windrow}: {windrow: Windrow}) => {
   const today = useToday();
   const {batchId, closedAt} = windrow;
   return (
-    <Section>
-      <Row>
-        <Fill>
-          <Figure role="heading">{windrow.placeName}</Figure>
-          <Detail>{windrow.name}</Detail>
-        </Fill>
-        <StageTag stage={windrow.stage} />
-      </Row>
+    <Section
+      title={windrow.placeName}
+      aside={<StageTag stage={windrow.stage} />}>
       <Row style={styles.wrapping}>
         <KeyFigure
           label="Volume"

@@ -5,6 +5,7 @@ import type {EmptyStateProps} from '../../../components/States';
 import {useMay} from '../../../context/AccountContext';
 import {useToday} from '../../../hooks/useToday';
 import {useOverview} from '../../../hooks/windrows';
+import {windrowsOn} from '../../../utils/windrowState';
 import {EmptyPlaceCard} from './EmptyPlaceCard';
 import {RoundCard} from './RoundCard';
 import {useGrid} from './useGrid';
@@ -32,7 +33,7 @@ export const OverviewScreen = () => {
   const {columns, cardWidth} = useGrid();
   const today = useToday();
   const cards = places?.map(item => ({...item, id: item.place.id}));
-  const windrows = places?.flatMap(item => item.windrow ?? []) ?? [];
+  const windrows = windrowsOn(places ?? []);
   const largestVolumeM3 = Math.max(
     ...windrows.map(windrow => windrow.volumeM3),
   );
