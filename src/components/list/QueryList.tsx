@@ -1,8 +1,8 @@
 import {type ReactElement, useState} from 'react';
-import {FlatList, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {sizes} from '../../theme/sizes';
 import {ActionButton} from '../ActionButton';
-import {useColumnStyle} from '../ScrollScreen';
+import {CardList} from './CardList';
 import {
   EmptyState,
   type EmptyStateProps,
@@ -63,10 +63,6 @@ export const QueryList = <Item extends {id: string}>({
 }: Props<Item>) => {
   const [isPulled, setPulled] = useState(false);
   const following = useFollowedRow<Item>(followedIndex);
-  const column = useColumnStyle(columns > 1 ? '100%' : undefined);
-  const clearOfButton = {
-    paddingBottom: column.paddingBottom + addButtonHeight + sizes.padding,
-  };
 
   const refresh = async () => {
     setPulled(true);
@@ -82,30 +78,30 @@ export const QueryList = <Item extends {id: string}>({
 
   return (
     <View style={styles.screen}>
-      <FlatList
-        key={columns}
+      <CardList
         {...following}
         data={query.data}
         keyExtractor={item => item.id}
         renderItem={({item, index}) => renderItem(item, index)}
         numColumns={columns}
-        columnWrapperStyle={columns > 1 ? styles.spaced : undefined}
-        contentContainerStyle={[column, add && clearOfButton]}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
         refreshing={isPulled}
         onRefresh={refresh}
         onEndReached={loadMore}
         ListHeaderComponent={header}
-        ListHeaderComponentStyle={styles.spaced}
+        fullWidth={columns > 1}
         ListEmptyComponent={
           query.data ? <EmptyState {...empty} /> : <NotLoaded query={query} />
         }
         ListFooterComponent={<Footer query={query} />}
+        ListFooterComponentStyle={[styles.footer, add && styles.clearOfButton]}
       />
       {add && <AddButton {...add} />}
     </View>
   );
 };
 
-const styles = StyleSheet.create({screen: {flex: 1}, spaced: {gap: sizes.gap}});
+const styles = StyleSheet.create({
+  screen: {flex: 1},
+  footer: {marginTop: sizes.gap},
+  clearOfButton: {marginBottom: addButtonHeight + sizes.padding},
+});

@@ -1,5 +1,5 @@
 import {useMemo, useState} from 'react';
-import {FlatList, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {
   wasteGroupName,
   type WasteKey,
@@ -10,7 +10,7 @@ import {searchWasteKeys} from '../../../domain/wasteKeySearch';
 import {useSettled} from '../../hooks/useSettled';
 import {HazardTag} from '../HazardTag';
 import {Row} from '../Row';
-import {useColumnStyle} from '../ScrollScreen';
+import {CardList} from './CardList';
 import {EmptyState} from '../States';
 import {Tag} from '../Tag';
 import {Body, Detail} from '../Type';
@@ -42,7 +42,7 @@ export const WasteKeyList = ({recentKeys, onPick}: Props) => {
   const searched = useSettled(typed.trim());
   const matches = useMemo(() => searchWasteKeys(searched), [searched]);
   return (
-    <FlatList
+    <CardList
       data={recentFirst(matches, recentKeys)}
       renderItem={({item}) => (
         <ItemCard title={wasteKeyLabel(item)} onPress={() => onPick(item)}>
@@ -56,9 +56,6 @@ export const WasteKeyList = ({recentKeys, onPick}: Props) => {
           </Row>
         </ItemCard>
       )}
-      contentContainerStyle={useColumnStyle()}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
       ListHeaderComponent={
         <SearchBox
           label="Number, name or group"

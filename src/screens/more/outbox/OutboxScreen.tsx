@@ -1,11 +1,9 @@
-import {FlatList, StyleSheet} from 'react-native';
-import {useColumnStyle} from '../../../components/ScrollScreen';
+import {CardList} from '../../../components/list/CardList';
 import {EmptyState} from '../../../components/States';
 import {
   useOutboxCondition,
   useUnsentEntries,
 } from '../../../context/OutboxContext';
-import {sizes} from '../../../theme/sizes';
 import {Counters} from './Counters';
 import {DamageBanner} from './DamageBanner';
 import {SenderCard} from './SenderCard';
@@ -25,12 +23,11 @@ export const OutboxScreen = () => {
   const failed = unsent.filter(entry => entry.failure !== null);
   const pending = unsent.filter(entry => entry.failure === null);
   return (
-    <FlatList
+    <CardList
       // The failed ones come first, since only they need the user.
       data={[...failed, ...pending]}
       keyExtractor={entry => entry.content.id}
       renderItem={({item}) => <UnsentCard entry={item} />}
-      contentContainerStyle={useColumnStyle()}
       ListHeaderComponent={
         <>
           {condition === 'damaged' && <DamageBanner />}
@@ -40,10 +37,7 @@ export const OutboxScreen = () => {
           <SenderCard />
         </>
       }
-      ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={condition === 'sound' ? allSent : null}
     />
   );
 };
-
-const styles = StyleSheet.create({header: {gap: sizes.gap}});

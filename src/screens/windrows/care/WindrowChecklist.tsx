@@ -1,9 +1,9 @@
 import type {ReactNode} from 'react';
-import {FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {ActionButton} from '../../../components/ActionButton';
 import {CheckRow} from '../../../components/CheckRow';
 import {ListHeading} from '../../../components/list/ListHeading';
-import {useColumnStyle} from '../../../components/ScrollScreen';
+import {CardList} from '../../../components/list/CardList';
 import {EmptyState} from '../../../components/States';
 import {sizes} from '../../../theme/sizes';
 import {usePalette} from '../../../theme/usePalette';
@@ -36,7 +36,6 @@ export const WindrowChecklist = ({
   above,
 }: Props) => {
   const {card, border} = usePalette();
-  const columnStyle = useColumnStyle();
   const columns = useColumnCount(windrows);
   const allIds = windrows.map(({id}) => id);
   const areAllTicked = allIds.every(id => tickedIds.includes(id));
@@ -56,13 +55,10 @@ export const WindrowChecklist = ({
     );
   }
   return (
-    <FlatList
-      key={columns}
+    <CardList
       data={windrows}
       numColumns={columns}
       columnWrapperStyle={columns > 1 ? styles.pair : undefined}
-      contentContainerStyle={columnStyle}
-      keyboardShouldPersistTaps="handled"
       // Android would take the focus from a field that scrolls out of sight.
       removeClippedSubviews={false}
       ListHeaderComponent={
@@ -77,7 +73,6 @@ export const WindrowChecklist = ({
           </ListHeading>
         </>
       }
-      ListHeaderComponentStyle={styles.header}
       renderItem={({item: {id, placeName, name}}) => (
         <View
           style={[
@@ -98,7 +93,6 @@ export const WindrowChecklist = ({
 };
 
 const styles = StyleSheet.create({
-  header: {gap: sizes.gap},
   pair: {justifyContent: 'space-between'},
   half: {width: '48.5%'},
   tile: {

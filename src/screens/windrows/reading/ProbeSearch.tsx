@@ -1,9 +1,9 @@
-import {ActivityIndicator, FlatList, StyleSheet} from 'react-native';
+import {ActivityIndicator, StyleSheet} from 'react-native';
 import {ActionButton} from '../../../components/ActionButton';
 import {BottomBar} from '../../../components/BottomBar';
 import {ItemCard} from '../../../components/list/Item';
 import {Fill, Row} from '../../../components/Row';
-import {useColumnStyle} from '../../../components/ScrollScreen';
+import {CardList} from '../../../components/list/CardList';
 import {Sheet} from '../../../components/Sheet';
 import {Body, Detail} from '../../../components/Type';
 import {useProbeLink} from '../../../context/ProbeContext';
@@ -26,10 +26,8 @@ export const ProbeSearch = ({found}: {found: NearbyDevice[]}) => {
   const link = useProbeLink();
   return (
     <Sheet title="Pick your probe" onClose={link.cancelSearch}>
-      <FlatList
+      <CardList
         data={found}
-        contentContainerStyle={useColumnStyle()}
-        keyboardShouldPersistTaps="handled"
         ListHeaderComponent={Searching}
         renderItem={({item}) => (
           <ItemCard
