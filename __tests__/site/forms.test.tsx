@@ -34,6 +34,16 @@ describe('a form', () => {
     expect(await screen.findByText(/Still saving/)).toBeOnTheScreen();
   });
 
+  it('closes the form even if the outbox was opened while it was saving', async () => {
+    const {network} = await aChangedForm();
+    const release = network.stall('PATCH /site');
+    await tap('Save');
+    await tap('All sent');
+    await screen.findByText('Everything is sent');
+    release();
+    expect(await screen.findByText('Sign out')).toBeVisible();
+  });
+
   it('keeps Save in sight under the reason for a failure', async () => {
     const {network} = await aChangedForm();
     network.drop('PATCH /site');

@@ -18,13 +18,12 @@ export const startNetwork = async () => {
     return fault ?? {};
   };
 
-  const relay = createServer((request, response) => {
+  const relay = createServer(async (request, response) => {
     const {method, url, headers} = request;
     requests.push(`${method} ${url}`);
-    const {stalls, drops, losesReply, answer} = takeFault(`${method} ${url}`);
-    if (stalls) {
-      request.resume();
-    } else if (drops) {
+    const {stall, drops, losesReply, answer} = takeFault(`${method} ${url}`);
+    await stall;
+    if (drops) {
       response.destroy();
     } else if (answer) {
       const isHtml = typeof answer.body === 'string';
@@ -57,8 +56,13 @@ export const startNetwork = async () => {
     requests,
     /** Matching requests never reach the server, until `mend`. */
     drop: (pattern = '') => faults.push({pattern, drops: true}),
-    /** Matching requests are left waiting for ever. */
-    stall: (pattern = '') => faults.push({pattern, stalls: true}),
+    /** Matching requests are left waiting, until the function that this gives is called. */
+    stall: (pattern = '') => {
+      let release;
+      const stall = new Promise(resolve => (release = resolve));
+      faults.push({pattern, stall});
+      return release;
+    },
     /** The next matching request is carried out, and its reply is lost. */
     loseReply: pattern =>
       faults.push({pattern, losesReply: true, isOnce: true}),

@@ -1,4 +1,9 @@
-import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {
+  StackActions,
+  useNavigation,
+  usePreventRemove,
+  useRoute,
+} from '@react-navigation/native';
 import {useRef} from 'react';
 import {useConfirm} from '../context/ConfirmContext';
 import {showNote} from '../utils/toasts';
@@ -9,6 +14,7 @@ import {showNote} from '../utils/toasts';
  */
 export const useLeaveGuard = (hasUnsavedValues: boolean, isSaving = false) => {
   const navigation = useNavigation();
+  const {name, params} = useRoute();
   const confirm = useConfirm();
   const isSaved = useRef(false);
 
@@ -33,6 +39,10 @@ export const useLeaveGuard = (hasUnsavedValues: boolean, isSaving = false) => {
   });
 
   return (navigate: () => void) => {
+    // The outbox or a notice may have opened on top while the save was under way.
+    if (!navigation.isFocused()) {
+      navigation.dispatch(StackActions.popTo(name, params));
+    }
     isSaved.current = true;
     navigate();
     isSaved.current = false;
