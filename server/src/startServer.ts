@@ -1,15 +1,16 @@
 import {once} from 'node:events';
-import {createServer, type RequestListener} from 'node:http';
 import type {AddressInfo} from 'node:net';
+import type {Express} from 'express';
 import {openDatabase} from './db/connection';
 import {migrateDatabase} from './db/migrate';
+import {createHttpServer} from './httpServer';
 import type {Resources} from './services/context';
 
 export type ServerOptions = Pick<Resources, 'mailer' | 'log' | 'now'> & {
   databaseUrl: string;
   host: string;
   port: number;
-  createHandler: (resources: Resources) => RequestListener;
+  createHandler: (resources: Resources) => Express;
 };
 
 export type RunningServer = {
@@ -38,7 +39,7 @@ export const startServer = async ({
   );
   const resources = {...database, ...handedIn};
 
-  const server = createServer({keepAliveTimeout}, createHandler(resources));
+  const server = createHttpServer(createHandler(resources), {keepAliveTimeout});
   await once(server.listen(port, host), 'listening');
 
   const stop = async () => {

@@ -12,7 +12,7 @@ import {windrows} from '../../db/schema/windrows';
 import type {SiteContext} from '../context';
 import {groupBy} from '../groupBy';
 import {found, ownRow, pageOf, selectPage} from '../siteRows';
-import {getLifetime} from '../windrows/windrowRows';
+import {getWindrowName} from '../windrows/windrowRows';
 
 const strikers = alias(users, 'strikers');
 
@@ -61,7 +61,7 @@ export const listLog = async (
   windrowId: string,
   page: PageQuery,
 ): Promise<Page<LogEntry>> => {
-  await getLifetime(context, windrowId);
+  await getWindrowName(context, windrowId);
   const {items, next} = await selectPage(
     context,
     selectEntries(context),

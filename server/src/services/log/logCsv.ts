@@ -3,7 +3,7 @@ import {type DecimalMark, type LogEntry, timeOf} from '../../../../domain/log';
 import {atSite, dayAtSite} from '../../siteTime';
 import type {SiteContext} from '../context';
 import type {NamedFile} from '../documents/archive';
-import {getLifetime} from '../windrows/windrowRows';
+import {getWindrowName} from '../windrows/windrowRows';
 import {wholeLog} from './entries';
 
 const columns = {
@@ -57,7 +57,7 @@ export const getLogCsv = async (
   windrowId: string,
   decimal: DecimalMark,
 ): Promise<NamedFile> => {
-  const {name} = await getLifetime(context, windrowId);
+  const name = await getWindrowName(context, windrowId);
   const log = await wholeLog(context, windrowId);
   const rows = log.flatMap(entry => rowsOf(entry, context.site.timeZone));
   return {

@@ -1,5 +1,3 @@
-import {and, eq, sql} from 'drizzle-orm';
-import {prepared} from '../../db/prepared';
 import {windrows} from '../../db/schema/windrows';
 import {refusal} from '../../refusals';
 import type {SiteContext} from '../context';
@@ -7,30 +5,14 @@ import {found, ownRow} from '../siteRows';
 
 export type WindrowRow = typeof windrows.$inferSelect;
 
-export type Lifetime = Pick<WindrowRow, 'name' | 'builtAt' | 'closingTime'>;
-
-const selectLifetime = prepared(db =>
-  db
-    .select({
-      name: windrows.name,
-      builtAt: windrows.builtAt,
-      closingTime: windrows.closingTime,
-    })
+/** Refuses a windrow that is not the site's. */
+export const getWindrowName = async (context: SiteContext, id: string) => {
+  const rows = await context.db
+    .select({name: windrows.name})
     .from(windrows)
-    .where(
-      and(
-        eq(windrows.id, sql.placeholder('id')),
-        eq(windrows.siteId, sql.placeholder('siteId')),
-      ),
-    )
-    .prepare('windrow_lifetime'),
-);
-
-export const getLifetime = async (
-  {db, site}: SiteContext,
-  id: string,
-): Promise<Lifetime> =>
-  found(await selectLifetime(db).execute({id, siteId: site.id}), 'windrow');
+    .where(ownRow(context, windrows, id));
+  return found(rows, 'windrow').name;
+};
 
 /** The lock also holds back new log entries until the transaction ends. */
 export const lockWindrow = async (
