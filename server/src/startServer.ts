@@ -1,9 +1,9 @@
 import {once} from 'node:events';
+import {createServer} from 'node:http';
 import type {AddressInfo} from 'node:net';
 import type {Express} from 'express';
 import {openDatabase} from './db/connection';
 import {migrateDatabase} from './db/migrate';
-import {createHttpServer} from './httpServer';
 import type {Resources} from './services/context';
 
 export type ServerOptions = Pick<Resources, 'mailer' | 'log' | 'now'> & {
@@ -39,7 +39,7 @@ export const startServer = async ({
   );
   const resources = {...database, ...handedIn};
 
-  const server = createHttpServer(createHandler(resources), {keepAliveTimeout});
+  const server = createServer({keepAliveTimeout}, createHandler(resources));
   await once(server.listen(port, host), 'listening');
 
   const stop = async () => {
