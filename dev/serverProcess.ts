@@ -1,3 +1,4 @@
+import {scripts} from '../package.json';
 import {codeIn} from './mailbox';
 import {startMailServer} from './mailServer';
 import {
@@ -13,7 +14,7 @@ type Options = {commandLine?: CommandLine; settings?: Settings};
 /** The production entry as a child process, with a mail server of its own. End it with `stop` or `kill`. */
 export const startServerProcess = async (
   databaseUrl: string,
-  {commandLine = entry('server/src/main.ts'), settings}: Options = {},
+  {commandLine = ['sh', '-c', scripts.server], settings}: Options = {},
 ) => {
   const mail = await startMailServer();
   const program = startProgram(commandLine, {
