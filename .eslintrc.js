@@ -38,6 +38,7 @@ module.exports = {
     'react/no-unstable-nested-components': ['error', {allowAsProps: true}],
   },
   overrides: [
+    {files: ['*.mjs'], parserOptions: {ecmaVersion: 'latest'}},
     {
       files: ['*.ts', '*.tsx', '*.mts'],
       parser: '@typescript-eslint/parser',
