@@ -54,6 +54,7 @@ export type IntakeHints = {
 
 /** Whether an intake may be a load that is already recorded. A missing plate rules nothing out. */
 export const repeatsLot = (intake: Intake, lot: RawLot): boolean =>
+  intake.id !== lot.id &&
   intake.supplierId === lot.supplierId &&
   intake.receivedAt === lot.receivedAt &&
   intake.unit === lot.unit &&

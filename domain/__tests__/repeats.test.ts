@@ -10,8 +10,8 @@ describe('an intake', () => {
   };
   const repeats = changes =>
     repeatsLot(
-      {...load, grossT: 8.2, tareT: 4.4, ...changes},
-      {...load, receivedQty: 3.8},
+      {...load, id: 'new', grossT: 8.2, tareT: 4.4, ...changes},
+      {...load, id: 'old', receivedQty: 3.8},
     );
 
   it.each([{}, {plate: 'BTW123'}, {plate: null}])(
@@ -29,6 +29,10 @@ describe('an intake', () => {
     {plate: 'B-TW 124'},
   ])('is another load with %j', changes => {
     expect(repeats(changes)).toBe(false);
+  });
+
+  it('does not repeat its own lot, which a lost reply left unseen', () => {
+    expect(repeats({id: 'old'})).toBe(false);
   });
 });
 
