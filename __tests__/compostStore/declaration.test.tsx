@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {
   aColleague,
   aDraftBatch,
@@ -54,6 +54,17 @@ it('keeps pH 7,5 when the draft is reopened and saved', async () => {
   await tap('Declaration');
   await saveDraft();
   expect((await savedBatch(admin, batch)).analysis.ph).toBe(7.5);
+});
+
+it('cannot be left while a draft is being saved', async () => {
+  const {phone} = await openDeclaration();
+  phone.network.stall('PUT /batches');
+  await tap('Save draft');
+  await waitFor(() =>
+    expect(phone.network.requests.join()).toContain('PUT /batches'),
+  );
+  await tap('Cancel');
+  expect(await screen.findByText(/Still saving/)).toBeOnTheScreen();
 });
 
 it('marks only the wrong value of a draft', async () => {

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
 import type {Batch, Declaration} from '../../../../domain/batches';
 import {quantityLabel} from '../../../../domain/quantities';
 import {ActionButton} from '../../../components/ActionButton';
@@ -36,7 +37,8 @@ const DeclarationForm = ({batch}: {batch: Batch}) => {
   const saveDraft = useSaveDraft();
   const {form, checkAsDraft} = useDeclarationForm(batch);
   const {isDirty, isSubmitting} = form.formState;
-  const withoutAsking = useLeaveGuard(isDirty, isSubmitting);
+  const [isSavingDraft, setSavingDraft] = useState(false);
+  const withoutAsking = useLeaveGuard(isDirty, isSubmitting || isSavingDraft);
 
   const leaveWith = (message: string) => {
     showDone(message);
@@ -46,7 +48,8 @@ const DeclarationForm = ({batch}: {batch: Batch}) => {
   const keepAsDraft = async () => {
     const draft = await checkAsDraft();
     if (draft) {
-      await saveDraft(batch.id, draft);
+      setSavingDraft(true);
+      await saveDraft(batch.id, draft).finally(() => setSavingDraft(false));
       leaveWith('Draft saved');
     }
   };
