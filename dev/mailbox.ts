@@ -30,5 +30,3 @@ export const createMailbox = () => {
     takeCode: async (to: string) => codeIn((await takeLetter(to)).text) ?? '',
   };
 };
-
-export type Mailbox = ReturnType<typeof createMailbox>;

@@ -104,8 +104,6 @@ export type LogEntry = LogContent & {
   struck: Strike | null;
 };
 
-export type ReadingEntry = Extract<LogEntry, {kind: 'reading'}>;
-
 export type LastReading = Reading & {takenAt: Instant};
 
 /** The first page of one active windrow's log, for use without a signal. */
