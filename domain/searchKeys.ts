@@ -4,3 +4,11 @@ export const searchKeyOf = (text: string): string =>
     .toLowerCase()
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '');
+
+export const searchWordsOf = (typed: string): string[] =>
+  searchKeyOf(typed).split(/\s+/).filter(Boolean);
+
+export const holdsEveryWord = (text: string, words: string[]): boolean => {
+  const key = searchKeyOf(text);
+  return words.every(word => key.includes(word));
+};

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {searchKeyOf} from '../../../domain/searchKeys';
+import {holdsEveryWord, searchWordsOf} from '../../../domain/searchKeys';
 import {ItemCard, type ItemProps} from './Item';
 import {QueryList} from './QueryList';
 import {SearchBox} from './SearchBox';
@@ -29,11 +29,10 @@ export const PickList = <Item extends {id: string}>({
   add,
 }: PickListProps<Item>) => {
   const [searched, setSearched] = useState('');
-  const words = searchKeyOf(searched).split(/\s+/).filter(Boolean);
+  const words = searchWordsOf(searched);
   const matches = (item: Item) => {
     const {title, detail = ''} = rowOf(item);
-    const text = searchKeyOf(`${title} ${detail}`);
-    return words.every(word => text.includes(word));
+    return holdsEveryWord(`${title} ${detail}`, words);
   };
   return (
     <QueryList

@@ -1,19 +1,18 @@
 import type {QueryClient} from '@tanstack/react-query';
 import type {DocumentFilter, IssuedDocument} from '../../../domain/documents';
-import {searchKeyOf} from '../../../domain/searchKeys';
+import {holdsEveryWord, searchWordsOf} from '../../../domain/searchKeys';
 import {dayOnPhone} from '../../utils/phoneTime';
 import {detailsIn} from './knownDocuments';
 
 const matches = (document: IssuedDocument, filter: DocumentFilter) => {
   const {type, from, to, q} = filter;
   const day = dayOnPhone(document.createdAt);
-  const text = searchKeyOf(`${document.number} ${document.partyName}`);
-  const words = searchKeyOf(q ?? '').split(/\s+/);
+  const text = `${document.number} ${document.partyName}`;
   return (
     (!type || document.type === type) &&
     (!from || day >= from) &&
     (!to || day <= to) &&
-    words.every(word => text.includes(word))
+    holdsEveryWord(text, searchWordsOf(q ?? ''))
   );
 };
 

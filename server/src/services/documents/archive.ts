@@ -7,7 +7,7 @@ import type {
 } from '../../../../domain/documents';
 import type {Day} from '../../../../domain/fields';
 import type {Page} from '../../../../domain/replies';
-import {searchKeyOf} from '../../../../domain/searchKeys';
+import {searchWordsOf} from '../../../../domain/searchKeys';
 import {documents, voidings} from '../../db/schema/documents';
 import type {SiteContext} from '../context';
 import {found, ownRow, selectPage} from '../siteRows';
@@ -43,8 +43,7 @@ const hasWord = (word: string) =>
     ? arrayContains(documents.shortParts, [word])
     : like(documents.searchKey, `%${word.replace(/[\\%_]/g, '\\$&')}%`);
 
-const hasEveryWord = (text: string) =>
-  and(...searchKeyOf(text).split(' ').filter(Boolean).map(hasWord));
+const hasEveryWord = (text: string) => and(...searchWordsOf(text).map(hasWord));
 
 export const listDocuments = (
   context: SiteContext,
