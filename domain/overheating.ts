@@ -19,11 +19,13 @@ export type Warning = {
   acknowledgedBy: string | null;
 };
 
+export const hottestOf = <Item extends Reading>(
+  readings: Item[],
+): Item | undefined => [...readings].sort((a, b) => b.tempC - a.tempC)[0];
+
 /** The set's hottest reading, if it is above the threshold and not just at it. */
 export const overheatedReading = (
   readings: Reading[],
   thresholdC: number,
 ): Reading | undefined =>
-  readings
-    .filter(reading => reading.tempC > thresholdC)
-    .sort((a, b) => b.tempC - a.tempC)[0];
+  hottestOf(readings.filter(reading => reading.tempC > thresholdC));

@@ -1,6 +1,7 @@
 import {daysBetween} from '../../../domain/days';
 import type {Day} from '../../../domain/fields';
 import type {LastReading} from '../../../domain/log';
+import {hottestOf} from '../../../domain/overheating';
 import {countLabel} from '../../../domain/quantities';
 import {dayOnPhone} from '../../utils/phoneTime';
 import type {WindrowState} from '../../utils/windrowState';
@@ -25,4 +26,4 @@ export const latestSet = ({
 
 /** The hottest position of the latest set. */
 export const latestPeak = (windrow: WindrowState): LastReading | undefined =>
-  latestSet(windrow).sort((a, b) => b.tempC - a.tempC)[0];
+  hottestOf(latestSet(windrow));
