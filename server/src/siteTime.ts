@@ -15,3 +15,7 @@ export const dayAtSite = (timeZone: string, instant: Date | Instant): Day => {
   const offset = tzOffset(timeZone, new Date(instant));
   return addMinutes(instant, offset).toISOString().slice(0, 10);
 };
+
+/** 7 Jan 2027, 14:05 */
+export const timeLabel = (timeZone: string, instant: Instant): string =>
+  atSite(timeZone, instant, 'd MMM yyyy, HH:mm');

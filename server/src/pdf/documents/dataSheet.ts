@@ -2,6 +2,7 @@ import {documentTypeLabels} from '../../../../domain/documents';
 import {profileLabel, verdictLabel} from '../../../../domain/hygieneLabels';
 import {quantityLabel} from '../../../../domain/quantities';
 import {type WasteKey, wasteKeyLabel} from '../../../../domain/wasteCatalogue';
+import {timeLabel} from '../../siteTime';
 import type {FlowItem} from '../layout/part';
 import {text} from '../layout/text';
 import {styles} from '../layout/theme';
@@ -9,7 +10,6 @@ import {factRow, keyFigure} from '../parts/facts';
 import {analysisTable, gradeFacts} from '../parts/product';
 import {section} from '../parts/section';
 import {table} from '../parts/table';
-import {timeLabel} from '../parts/timeLabel';
 import type {DataSheet} from '../snapshots';
 import {particulars} from './particulars';
 

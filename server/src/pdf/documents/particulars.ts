@@ -1,8 +1,8 @@
+import {timeLabel} from '../../siteTime';
 import {sideBySide, stack} from '../layout/boxes';
 import type {FlowItem} from '../layout/part';
 import {nameAndAddress} from '../parts/address';
 import {type Fact, factRow, labelled} from '../parts/facts';
-import {timeLabel} from '../parts/timeLabel';
 import type {Snapshot} from '../snapshots';
 
 /** Who the document is for, beside two facts of its own and who issued it when. */

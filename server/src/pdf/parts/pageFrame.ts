@@ -1,10 +1,10 @@
+import {timeLabel} from '../../siteTime';
 import {padded, row, rule, sideBySide, stack} from '../layout/boxes';
 import type {Part} from '../layout/part';
 import {text} from '../layout/text';
 import {lines, styles} from '../layout/theme';
 import type {Issue} from '../snapshots';
 import {nameAndAddress} from './address';
-import {timeLabel} from './timeLabel';
 
 /** What names a PDF on each of its pages. */
 export type Identity = Omit<Issue, 'issuerName'> & {

@@ -1,9 +1,9 @@
+import {timeLabel} from '../../siteTime';
 import {framed, row, stack} from '../layout/boxes';
 import type {Part, Pdf, Point} from '../layout/part';
 import {drawLabel, text} from '../layout/text';
 import {colours, lines, page, styles} from '../layout/theme';
 import type {VoidMark} from '../snapshots';
-import {timeLabel} from './timeLabel';
 
 export const voidNotice = (
   {at, userName, reason, replacedByNumber}: VoidMark,

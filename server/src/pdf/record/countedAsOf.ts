@@ -1,7 +1,7 @@
+import {timeLabel} from '../../siteTime';
 import type {Part} from '../layout/part';
 import {text} from '../layout/text';
 import {styles} from '../layout/theme';
-import {timeLabel} from '../parts/timeLabel';
 import type {BatchRecord} from '../snapshots';
 
 /** A phone that was without signal can add to a log after the declaration has fixed its hygiene result. */

@@ -12,12 +12,12 @@ import {
   timeOf,
 } from '../../../../domain/log';
 import {countLabel, decimalLabel} from '../../../../domain/quantities';
+import {timeLabel} from '../../siteTime';
 import {row, rule, stack} from '../layout/boxes';
 import type {FlowItem, Part} from '../layout/part';
 import {text} from '../layout/text';
 import {lines, styles} from '../layout/theme';
 import {ruledRows} from '../parts/table';
-import {timeLabel} from '../parts/timeLabel';
 
 const typedMark = '*';
 

@@ -9,6 +9,7 @@ import {
   exactDifference,
   quantityLabel,
 } from '../../../../domain/quantities';
+import {timeLabel} from '../../siteTime';
 import type {FlowItem} from '../layout/part';
 import {text} from '../layout/text';
 import {styles} from '../layout/theme';
@@ -16,7 +17,6 @@ import {factRow, keyFigure} from '../parts/facts';
 import {gradeFacts} from '../parts/product';
 import {section} from '../parts/section';
 import {table} from '../parts/table';
-import {timeLabel} from '../parts/timeLabel';
 import type {BatchRecord} from '../snapshots';
 import {countedAsOf} from './countedAsOf';
 

@@ -4,7 +4,7 @@ import {overheatedReading} from '../../../../domain/overheating';
 import {logEntries} from '../../db/schema/log';
 import {transact} from '../../db/transact';
 import {refusal} from '../../refusals';
-import {atSite} from '../../siteTime';
+import {timeLabel} from '../../siteTime';
 import type {SiteContext} from '../context';
 import {type Saved, saveOnce} from '../saveOnce';
 import {getEntry} from './entries';
@@ -68,6 +68,6 @@ export const addEntry = (
     },
     load: () => getEntry(context, content.id),
     nameOf: entry =>
-      `the ${entry.kind} entry of ${atSite(site.timeZone, timeOf(entry), 'd MMM yyyy, HH:mm')}`,
+      `the ${entry.kind} entry of ${timeLabel(site.timeZone, timeOf(entry))}`,
   });
 };
