@@ -9,12 +9,7 @@ const allItems = <Item>({pages}: InfiniteData<Page<Item>>): Item[] =>
 export const usePages = <Item>(
   queryKey: TopicKey,
   fetchPage: (cursor: string | null) => Promise<Page<Item>>,
-  options?: {
-    enabled?: boolean;
-    refetchInterval?: number;
-    staleTime?: number;
-    gcTime?: number;
-  },
+  options?: {enabled?: boolean; refetchInterval?: number},
 ) =>
   useInfiniteQuery({
     ...options,

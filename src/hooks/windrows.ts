@@ -7,6 +7,7 @@ import {useUnsentEntries} from '../context/OutboxContext';
 import {
   type PlaceState,
   type WindrowState,
+  windrowsOn,
   withEntries,
 } from '../utils/windrowState';
 import {useChange} from './useChange';
@@ -64,7 +65,9 @@ export const useOverview = () => {
 };
 
 const activeIdsOf = (places: PlaceState[]): string[] =>
-  places.flatMap(({windrow}) => windrow?.id ?? []).sort();
+  windrowsOn(places)
+    .map(({id}) => id)
+    .sort();
 
 /** Fetches the overview every minute, and gives the ids of its windrows. */
 export const useActiveWindrowIds = (): string[] =>
